@@ -1,0 +1,42 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+];
+
+const commonConfig = {
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setupJest.js'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+  roots: ['<rootDir>/src', '<rootDir>/tests'],
+};
+
+const unitTestMatch = ['<rootDir>/src/**/__tests__/**/*.test.{ts,tsx}'];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...commonConfig, displayName: 'ios', preset: 'jest-expo/ios', testMatch: unitTestMatch },
+    { ...commonConfig, displayName: 'android', preset: 'jest-expo/android', testMatch: unitTestMatch },
+    {
+      ...commonConfig,
+      displayName: 'acceptance',
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
+      // The React Native build of axios needs XMLHttpRequest, which Node lacks.
+      moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
+    },
+    { displayName: 'build', roots: ['<rootDir>/tests/build'] },
+  ],
+};
