@@ -1,0 +1,39 @@
+import { agendaItem } from './agendaItem';
+import { auth } from './auth';
+import { committees } from './committees';
+import { common } from './common';
+import { documents } from './documents';
+import { errors } from './errors';
+import { funnel } from './funnel';
+import { leadDetail } from './leadDetail';
+import { leads } from './leads';
+import { media } from './media';
+import { meeting } from './meeting';
+import { outbox } from './outbox';
+import { recording } from './recording';
+import { scoring } from './scoring';
+import { settings } from './settings';
+import { tasks } from './tasks';
+import { today } from './today';
+import { visits } from './visits';
+
+export const en = {
+  agendaItem,
+  auth,
+  committees,
+  common,
+  documents,
+  errors,
+  funnel,
+  leadDetail,
+  leads,
+  media,
+  meeting,
+  outbox,
+  recording,
+  scoring,
+  settings,
+  tasks,
+  today,
+  visits,
+};

@@ -1,0 +1,3 @@
+import type { agendaItem as english } from '../en/agendaItem';
+
+export const agendaItem: typeof english = {};

@@ -1,0 +1,3 @@
+import type { committees as english } from '../en/committees';
+
+export const committees: typeof english = {};

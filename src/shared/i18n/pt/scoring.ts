@@ -1,0 +1,3 @@
+import type { scoring as english } from '../en/scoring';
+
+export const scoring: typeof english = {};
