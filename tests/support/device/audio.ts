@@ -20,11 +20,13 @@ export class FakeAudioRecorder implements AudioRecorder {
   level = 0.5;
   readonly parts: RecordingPart[] = [];
   private startedAtMs: number | null = null;
+  private stoppedDurationMs = 0;
 
   constructor(private readonly fileStore: FakeFileStore) {}
 
   /** Stops the recording as an incoming call does. */
   interruptRecording(): void {
+    this.stoppedDurationMs = this.getStatus().durationMs;
     this.startedAtMs = null;
   }
 
@@ -43,6 +45,7 @@ export class FakeAudioRecorder implements AudioRecorder {
     };
     this.fileStore.writeBytes(this.fileStore.getUri(part.storageName), SAMPLE_M4A);
     this.parts.push(part);
+    this.stoppedDurationMs = 0;
     return part;
   }
 
@@ -51,12 +54,12 @@ export class FakeAudioRecorder implements AudioRecorder {
   }
 
   async stopPart(): Promise<void> {
-    this.startedAtMs = null;
+    this.interruptRecording();
   }
 
   getStatus(): RecorderStatus {
     if (this.startedAtMs === null) {
-      return { isRecording: false, durationMs: 0, level: 0 };
+      return { isRecording: false, durationMs: this.stoppedDurationMs, level: 0 };
     }
     return { isRecording: true, durationMs: Date.now() - this.startedAtMs, level: this.level };
   }

@@ -16,6 +16,7 @@ import { ListenerSet } from './ListenerSet';
 
 export class FakeSystemService implements SystemService {
   languageTag = 'en-US';
+  appearance = 'system';
   openSettingsCallCount = 0;
   isSplashScreenVisible = true;
   readonly openedUrls: string[] = [];
@@ -47,6 +48,10 @@ export class FakeSystemService implements SystemService {
 
   hideSplashScreen(): void {
     this.isSplashScreenVisible = false;
+  }
+
+  setAppearance(appearance: string): void {
+    this.appearance = appearance;
   }
 }
 

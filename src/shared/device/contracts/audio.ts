@@ -12,6 +12,7 @@ export interface RecordingPart {
 export interface RecorderStatus {
   /** Turns false when a call or the system notification stops the recording. */
   isRecording: boolean;
+  /** Duration of the current part. It keeps its last value until the next `preparePart`. */
   durationMs: number;
   /** Input level from 0 to 1. */
   level: number;

@@ -11,6 +11,8 @@ export interface SystemService {
   openUrl(url: string): Promise<void>;
   addForegroundListener(listener: (isForeground: boolean) => void): Unsubscribe;
   hideSplashScreen(): void;
+  /** Makes native dialogs, pickers and the keyboard follow the appearance chosen in the app. */
+  setAppearance(appearance: 'light' | 'dark' | 'system'): void;
 }
 
 export interface CryptoService {
