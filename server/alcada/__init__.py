@@ -1,0 +1,1 @@
+"""API and web console of Alçada."""

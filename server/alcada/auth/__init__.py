@@ -1,0 +1,1 @@
+"""Sign-in, sessions and the context of an authenticated request."""

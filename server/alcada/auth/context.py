@@ -1,0 +1,58 @@
+"""Runs a service function in a transaction, on behalf of the authenticated member."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Concatenate, ParamSpec, TypeVar
+
+from pydantic import BaseModel
+from sqlalchemy.orm import Session
+
+from alcada.auth.idempotency import IdempotentRequest, find_response_json, store_response_json
+from alcada.core.actor import Actor
+from alcada.core.database import Database
+
+ResponseT = TypeVar("ResponseT", bound=BaseModel)
+ServiceParameters = ParamSpec("ServiceParameters")
+
+
+@dataclass(frozen=True)
+class ReadContext:
+    database: Database
+    actor: Actor
+
+    def call_service(
+        self,
+        response_type: type[ResponseT],
+        service_function: Callable[Concatenate[Session, Actor, ServiceParameters], object],
+        *args: ServiceParameters.args,
+        **kwargs: ServiceParameters.kwargs,
+    ) -> ResponseT:
+        with self.database.begin_read() as db_session:
+            return response_type.model_validate(service_function(db_session, self.actor, *args, **kwargs))
+
+
+@dataclass(frozen=True)
+class WriteContext:
+    database: Database
+    actor: Actor
+    idempotent_request: IdempotentRequest | None
+
+    def call_service(
+        self,
+        response_type: type[ResponseT],
+        service_function: Callable[Concatenate[Session, Actor, ServiceParameters], object],
+        *args: ServiceParameters.args,
+        **kwargs: ServiceParameters.kwargs,
+    ) -> ResponseT:
+        """Commit the write together with its response, or replay the response of an earlier attempt."""
+        request = self.idempotent_request
+        with self.database.begin_write() as db_session:
+            if request and (response_json := find_response_json(db_session, request)):
+                return response_type.model_validate_json(response_json)
+
+            result = service_function(db_session, self.actor, *args, **kwargs)
+            db_session.flush()
+            response = response_type.model_validate(result)
+            if request:
+                store_response_json(db_session, request, response.model_dump_json())
+            return response

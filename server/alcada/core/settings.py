@@ -1,0 +1,21 @@
+from pathlib import Path
+
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+APP_REDIRECT_URI = "alcada://auth/callback"
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(env_prefix="ALCADA_", hide_input_in_errors=True)
+
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: str = Field(pattern=r"^https://[^/\s]+$")
+    data_directory: Path
+    redirect_uris: list[str] = [APP_REDIRECT_URI]
+    cors_origins: list[str] = []
+    scorecard_path: Path | None = None
+
+    @property
+    def database_path(self) -> Path:
+        return self.data_directory / "alcada.sqlite3"
