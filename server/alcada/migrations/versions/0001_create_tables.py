@@ -1,0 +1,260 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "organizations",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column(
+            "language", sa.Enum("en", "pt-BR", name="language", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("quorum", sa.Integer(), nullable=True),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_organizations_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_organizations")),
+    )
+    op.create_index(
+        op.f("ix_organizations_org_id_change_sequence"),
+        "organizations",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("password_hash", sa.String(), nullable=False),
+        sa.Column("created_at", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_table(
+        "audit_events",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("actor_id", sa.String(), nullable=True),
+        sa.Column("action", sa.String(), nullable=False),
+        sa.Column("record_id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=True),
+        sa.Column("details", sa.JSON(), nullable=False),
+        sa.Column("occurred_at", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_audit_events_actor_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_audit_events_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+    )
+    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
+    op.create_index(op.f("ix_audit_events_lead_id"), "audit_events", ["lead_id"], unique=False)
+    op.create_index(op.f("ix_audit_events_org_id"), "audit_events", ["org_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("created_at", sa.String(), nullable=False),
+        sa.Column("expires_at", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "leads",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("owner_id", sa.String(), nullable=False),
+        sa.Column("company_name", sa.String(), nullable=False),
+        sa.Column("document_number", sa.String(), nullable=False),
+        sa.Column("contact_name", sa.String(), nullable=False),
+        sa.Column("contact_phone", sa.String(), nullable=False),
+        sa.Column("requested_amount", sa.Integer(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum("receivables", "CCB", "CRI", "CRA", "FIDC", name="product", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "stage",
+            sa.Enum(
+                "prospect",
+                "qualified",
+                "proposal",
+                "committee",
+                "won",
+                "lost",
+                "client",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lost_reason", sa.String(), nullable=True),
+        sa.Column("notes", sa.String(), nullable=False),
+        sa.Column("search_text", sa.String(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.String(), nullable=False),
+        sa.Column("updated_at", sa.String(), nullable=False),
+        sa.Column("won_at", sa.String(), nullable=True),
+        sa.Column("deleted_at", sa.String(), nullable=True),
+        sa.Column("has_agenda_items", sa.Boolean(), nullable=False),
+        sa.Column("is_locked", sa.Boolean(), nullable=False),
+        sa.Column(
+            "latest_decision",
+            sa.Enum("approved", "rejected", "postponed", name="decision", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("approved_item_id", sa.String(), nullable=True),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_leads_org_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_leads_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_leads")),
+    )
+    op.create_index(
+        op.f("ix_leads_org_id_change_sequence"), "leads", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_index(
+        op.f("ix_leads_org_id_document_number"),
+        "leads",
+        ["org_id", "document_number"],
+        unique=True,
+        sqlite_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_org_id_search_text"),
+        "leads",
+        ["org_id", "search_text"],
+        unique=False,
+        sqlite_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "memberships",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("roles", sa.JSON(), nullable=False),
+        sa.Column("can_vote", sa.Boolean(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("membership_version", sa.Integer(), nullable=False),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["id"], ["users.id"], name=op.f("fk_memberships_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_memberships_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_memberships")),
+    )
+    op.create_index(
+        op.f("ix_memberships_org_id_change_sequence"),
+        "memberships",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "stored_responses",
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column("idempotency_key", sa.String(), nullable=False),
+        sa.Column("request_digest", sa.String(), nullable=False),
+        sa.Column("response_json", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_stored_responses_user_id")),
+        sa.PrimaryKeyConstraint("user_id", "idempotency_key", name=op.f("pk_stored_responses")),
+    )
+    op.create_table(
+        "sync_states",
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.Column("sync_epoch", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["org_id"],
+            ["organizations.id"],
+            name=op.f("fk_sync_states_org_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("org_id", name=op.f("pk_sync_states")),
+    )
+    op.create_table(
+        "tombstones",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "collection",
+            sa.Enum(
+                "leads",
+                "tasks",
+                "visits",
+                "documents",
+                name="deletablecollection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("record_id", sa.String(), nullable=False),
+        sa.Column("owner_id", sa.String(), nullable=True),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_tombstones_org_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_tombstones_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tombstones")),
+    )
+    op.create_index(
+        op.f("ix_tombstones_org_id_change_sequence"),
+        "tombstones",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
+        "stage_changes",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=False),
+        sa.Column(
+            "from_stage",
+            sa.Enum(
+                "prospect",
+                "qualified",
+                "proposal",
+                "committee",
+                "won",
+                "lost",
+                "client",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "to_stage",
+            sa.Enum(
+                "prospect",
+                "qualified",
+                "proposal",
+                "committee",
+                "won",
+                "lost",
+                "client",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lost_reason", sa.String(), nullable=True),
+        sa.Column("changed_by", sa.String(), nullable=False),
+        sa.Column("changed_at", sa.String(), nullable=False),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["changed_by"], ["users.id"], name=op.f("fk_stage_changes_changed_by")),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_stage_changes_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_stage_changes_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stage_changes")),
+    )
+    op.create_index(
+        op.f("ix_stage_changes_org_id_change_sequence"),
+        "stage_changes",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )

@@ -1,0 +1,21 @@
+from fastapi import FastAPI
+
+from alcada.auth.router import router as auth_router
+from alcada.core.error_handlers import ErrorBody
+from alcada.leads.router import router as leads_router
+from alcada.sync.router import router as sync_router
+
+ROUTERS = (
+    sync_router,
+    leads_router,
+    auth_router,
+)
+
+
+def register_routes(app: FastAPI) -> None:
+    for router in ROUTERS:
+        app.include_router(
+            router,
+            responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+            generate_unique_id_function=lambda route: route.name,
+        )

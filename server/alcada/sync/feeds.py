@@ -1,0 +1,40 @@
+"""The collections of a sync page. Each domain decides which rows and fields a member may see."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Any, Generic, TypeVar
+
+from pydantic import BaseModel
+from sqlalchemy import Select, or_, select
+
+from alcada.accounts.models import Membership, Organization
+from alcada.accounts.service import select_memberships, select_organization
+from alcada.core.actor import Actor
+from alcada.core.changes import SyncedModel, Tombstone
+from alcada.leads.models import Lead, StageChange
+from alcada.leads.queries import select_leads, select_stage_changes
+
+ModelT = TypeVar("ModelT", bound=SyncedModel)
+
+
+@dataclass(frozen=True)
+class Feed(Generic[ModelT]):
+    model: type[ModelT]
+    select_visible_rows: Callable[[Actor], Select[ModelT]]
+    # Given when the record's fields depend on who reads it.
+    build_record: Callable[[Actor, ModelT], BaseModel] | None = None
+
+
+def select_tombstones(actor: Actor) -> Select[Tombstone]:
+    is_visible = or_(Tombstone.owner_id.is_(None), Tombstone.owner_id == actor.user_id)
+    return select(Tombstone).where(Tombstone.org_id == actor.org_id, is_visible)
+
+
+# Keyed by the field names of `SyncPage`.
+FEEDS: dict[str, Feed[Any]] = {
+    "organizations": Feed(Organization, select_organization),
+    "users": Feed(Membership, select_memberships),
+    "leads": Feed(Lead, select_leads),
+    "stage_changes": Feed(StageChange, select_stage_changes),
+    "deletions": Feed(Tombstone, select_tombstones),
+}

@@ -1,0 +1,41 @@
+import gzip
+from typing import Literal
+
+from fastapi import APIRouter, Request, Response, WebSocket
+
+from alcada.auth.dependencies import Reader
+from alcada.core.dependencies import AppDatabase, AppSettings
+from alcada.core.schemas import ApiModel
+from alcada.sync.event_socket import serve_event_socket
+from alcada.sync.schemas import SyncPage
+from alcada.sync.service import read_sync_page
+
+router = APIRouter(tags=["sync"])
+
+
+class Health(ApiModel):
+    status: Literal["ok"]
+
+
+@router.get("/health")
+async def check_health() -> Health:
+    return Health(status="ok")
+
+
+@router.get("/sync", response_model=SyncPage)
+def get_changes(request: Request, reader: Reader, cursor: str = "") -> Response:
+    """Answers 410 `cursor_expired` when the client must replace its records."""
+    body = reader.call_service(SyncPage, read_sync_page, cursor).model_dump_json(by_alias=True).encode()
+    # GZipMiddleware would also compress downloads, and pages that hold CSRF tokens.
+    if "gzip" not in request.headers.get("Accept-Encoding", ""):
+        return Response(body, media_type="application/json")
+    return Response(
+        gzip.compress(body, compresslevel=1),
+        media_type="application/json",
+        headers={"Content-Encoding": "gzip"},
+    )
+
+
+@router.websocket("/events")
+async def stream_events(socket: WebSocket, database: AppDatabase, settings: AppSettings) -> None:
+    await serve_event_socket(socket, database, settings, socket.app.state.broker)
