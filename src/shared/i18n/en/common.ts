@@ -1,1 +1,51 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  delete: 'Delete',
+  discard: 'Discard',
+  done: 'Done',
+  edit: 'Edit',
+  loading: 'Loading',
+  moreActions: 'More actions',
+  next: 'Next',
+  openSettings: 'Open settings',
+  remove: 'Remove',
+  retry: 'Retry',
+  save: 'Save',
+  tryAgain: 'Try again',
+  undo: 'Undo',
+  amountField: {
+    negative: 'Negative: {{label}}',
+    invalidPaste: 'The pasted text is not a valid amount.',
+  },
+  compactAmount: { thousand: '{{amount}}K', million: '{{amount}}M', billion: '{{amount}}B' },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Everything you saved is still on this phone.',
+  },
+  dates: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    yesterday: 'Yesterday',
+    choose: 'Choose date and time',
+  },
+  // Patterns for moment's `format`; square brackets enclose literal text.
+  datePatterns: {
+    dayAndMonth: 'D MMM',
+    date: 'D MMM YYYY',
+    longDate: 'dddd, D MMMM',
+    longDateWithYear: 'dddd, D MMMM YYYY',
+  },
+  loadError: { title: 'This could not be loaded' },
+  missingRecord: {
+    title: 'No longer available',
+    message: 'It was deleted, or you no longer have access to it.',
+    goBack: 'Go back',
+  },
+  unsavedChanges: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    keepEditing: 'Keep editing',
+  },
+};

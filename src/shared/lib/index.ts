@@ -1,0 +1,13 @@
+export { formatAmount, formatCompactAmount, formatWholeAmount, parseAmount } from './amounts';
+export {
+  formatDate,
+  formatElapsedTime,
+  formatLongDate,
+  formatRelativeDateTime,
+  formatRelativeDay,
+  formatTime,
+  formatWeekday,
+} from './dates';
+export { extractInitials } from './initials';
+export { formatDecimal, formatFileSize, formatNumber, formatPercent } from './numbers';
+export { useNow } from './useNow';
