@@ -1,5 +1,6 @@
 from fastapi import FastAPI
 
+import alcada.committees.models  # noqa: F401
 from alcada.auth.router import router as auth_router
 from alcada.core.error_handlers import ErrorBody
 from alcada.leads.router import router as leads_router

@@ -66,6 +66,44 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
     op.create_table(
+        "committees",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("scheduled_at", sa.String(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "scheduled", "in_session", "closed", name="committeestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("secretary_id", sa.String(), nullable=False),
+        sa.Column("minutes", sa.String(), nullable=False),
+        sa.Column("attendee_ids", sa.JSON(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("field_versions", sa.JSON(), nullable=False),
+        sa.Column("started_at", sa.String(), nullable=True),
+        sa.Column("closed_at", sa.String(), nullable=True),
+        sa.Column("cancelled_at", sa.String(), nullable=True),
+        sa.Column("minutes_saved_at", sa.String(), nullable=True),
+        sa.Column("pending_media_ids", sa.JSON(), nullable=False),
+        sa.Column("quorum", sa.JSON(), nullable=True),
+        sa.Column("agenda_mailed_for", sa.Date(), nullable=True),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_committees_org_id")),
+        sa.ForeignKeyConstraint(["secretary_id"], ["users.id"], name=op.f("fk_committees_secretary_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_committees")),
+    )
+    op.create_index(
+        op.f("ix_committees_org_id_change_sequence"),
+        "committees",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_committees_status_scheduled_at"), "committees", ["status", "scheduled_at"], unique=False
+    )
+    op.create_table(
         "leads",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("owner_id", sa.String(), nullable=False),
@@ -207,6 +245,120 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "agenda_items",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("committee_id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "decided", "withdrawn", name="agendaitemstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.String(), nullable=False),
+        sa.Column("withdrawn_at", sa.String(), nullable=True),
+        sa.Column("company_name", sa.String(), nullable=False),
+        sa.Column("document_number", sa.String(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum("receivables", "CCB", "CRI", "CRA", "FIDC", name="product", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("requested_amount", sa.Integer(), nullable=False),
+        sa.Column("evaluation", sa.JSON(), nullable=False),
+        sa.Column("analyst_criteria", sa.JSON(), nullable=False),
+        sa.Column("frozen_at", sa.String(), nullable=True),
+        sa.Column(
+            "decision",
+            sa.Enum("approved", "rejected", "postponed", name="decision", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("reason", sa.String(), nullable=True),
+        sa.Column("justification", sa.String(), nullable=True),
+        sa.Column("terms", sa.JSON(), nullable=True),
+        sa.Column("quorum", sa.JSON(), nullable=True),
+        sa.Column("decided_at", sa.String(), nullable=True),
+        sa.Column("decided_by", sa.String(), nullable=True),
+        sa.Column(
+            "previous_stage",
+            sa.Enum(
+                "prospect",
+                "qualified",
+                "proposal",
+                "committee",
+                "won",
+                "lost",
+                "client",
+                name="stage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("previous_lost_reason", sa.String(), nullable=True),
+        sa.Column("previous_won_at", sa.String(), nullable=True),
+        sa.Column("previous_approved_item_id", sa.String(), nullable=True),
+        sa.Column(
+            "previous_decision",
+            sa.Enum("approved", "rejected", "postponed", name="decision", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["committee_id"], ["committees.id"], name=op.f("fk_agenda_items_committee_id")
+        ),
+        sa.ForeignKeyConstraint(["decided_by"], ["users.id"], name=op.f("fk_agenda_items_decided_by")),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_agenda_items_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_agenda_items_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_agenda_items")),
+    )
+    op.create_index(op.f("ix_agenda_items_committee_id"), "agenda_items", ["committee_id"], unique=False)
+    op.create_index(op.f("ix_agenda_items_lead_id"), "agenda_items", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_agenda_items_org_id_change_sequence"),
+        "agenda_items",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_agenda_items_status"), "agenda_items", ["status"], unique=False)
+    op.create_index(
+        "uq_agenda_items_open_lead_id",
+        "agenda_items",
+        ["lead_id"],
+        unique=True,
+        sqlite_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "frozen_minutes",
+        sa.Column("committee_id", sa.String(), nullable=False),
+        sa.Column("snapshot", sa.JSON(), nullable=False),
+        sa.Column("publish_at", sa.String(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["committee_id"], ["committees.id"], name=op.f("fk_frozen_minutes_committee_id")
+        ),
+        sa.PrimaryKeyConstraint("committee_id", name=op.f("pk_frozen_minutes")),
+    )
+    op.create_index(op.f("ix_frozen_minutes_publish_at"), "frozen_minutes", ["publish_at"], unique=False)
+    op.create_table(
+        "meeting_attachments",
+        sa.Column("media_id", sa.String(), nullable=False),
+        sa.Column("committee_id", sa.String(), nullable=False),
+        sa.Column("is_recording", sa.Boolean(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("sha256", sa.String(), nullable=False),
+        sa.Column("uploaded_at", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["committee_id"], ["committees.id"], name=op.f("fk_meeting_attachments_committee_id")
+        ),
+        sa.PrimaryKeyConstraint("media_id", name=op.f("pk_meeting_attachments")),
+    )
+    op.create_index(
+        op.f("ix_meeting_attachments_committee_id"), "meeting_attachments", ["committee_id"], unique=False
+    )
+    op.create_table(
         "stage_changes",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("lead_id", sa.String(), nullable=False),
@@ -257,4 +409,24 @@ def upgrade() -> None:
         "stage_changes",
         ["org_id", "change_sequence"],
         unique=False,
+    )
+    op.create_table(
+        "votes",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("agenda_item_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.String(), nullable=False),
+        sa.Column(
+            "choice",
+            sa.Enum("approve", "reject", "abstain", name="votechoice", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.String(), nullable=True),
+        sa.Column("conflict_of_interest", sa.Boolean(), nullable=False),
+        sa.Column("cast_at", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["agenda_item_id"], ["agenda_items.id"], name=op.f("fk_votes_agenda_item_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_votes_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_votes")),
+        sa.UniqueConstraint("agenda_item_id", "user_id", name=op.f("uq_votes_agenda_item_id_user_id")),
     )

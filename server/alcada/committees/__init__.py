@@ -1,0 +1,1 @@
+"""Credit committee meetings: agenda, votes, decisions and minutes."""
