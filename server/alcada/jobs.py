@@ -3,9 +3,11 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from alcada.core.database import Database
 from alcada.core.settings import Settings
 from alcada.mail.mailer import Mailer
+from alcada.storage.files import remove_abandoned_files
 
 
 def create_scheduler(database: Database, settings: Settings, mailer: Mailer | None) -> BackgroundScheduler:
     """Schedule the periodic jobs. Their work is stored in rows, so a restart loses none of it."""
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
-    return scheduler  # noqa: RET504
+    scheduler.add_job(remove_abandoned_files, "interval", hours=1, args=[settings])
+    return scheduler

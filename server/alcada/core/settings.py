@@ -19,3 +19,11 @@ class Settings(BaseSettings):
     @property
     def database_path(self) -> Path:
         return self.data_directory / "alcada.sqlite3"
+
+    @property
+    def files_directory(self) -> Path:
+        return self.data_directory / "files"
+
+    @property
+    def temporary_directory(self) -> Path:
+        return self.data_directory / "tmp"

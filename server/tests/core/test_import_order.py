@@ -15,7 +15,7 @@ LAYERS = [
     ["media"],
     ["committees"],
     ["scoring", "documents", "visits", "tasks", "spreadsheets"],
-    ["leads"],
+    ["leads", "uploads"],
     ["auth"],
     ["accounts"],
     ["audit", "mail", "storage"],

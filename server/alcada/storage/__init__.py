@@ -1,0 +1,1 @@
+"""Files on disk: their types, durable storage and download."""
