@@ -3,12 +3,20 @@ from fastapi import FastAPI
 import alcada.committees.models  # noqa: F401
 from alcada.auth.router import router as auth_router
 from alcada.core.error_handlers import ErrorBody
+from alcada.documents.router import router as documents_router
 from alcada.leads.router import router as leads_router
+from alcada.media.router import router as media_router
 from alcada.sync.router import router as sync_router
+from alcada.tasks.router import router as tasks_router
+from alcada.visits.router import router as visits_router
 
 ROUTERS = (
     sync_router,
     leads_router,
+    tasks_router,
+    visits_router,
+    documents_router,
+    media_router,
     auth_router,
 )
 

@@ -11,8 +11,16 @@ from alcada.accounts.models import Membership, Organization
 from alcada.accounts.service import select_memberships, select_organization
 from alcada.core.actor import Actor
 from alcada.core.changes import SyncedModel, Tombstone
+from alcada.documents.models import Document
+from alcada.documents.queries import select_documents
 from alcada.leads.models import Lead, StageChange
 from alcada.leads.queries import select_leads, select_stage_changes
+from alcada.media.models import MediaItem
+from alcada.media.queries import select_media_items
+from alcada.tasks.models import Task
+from alcada.tasks.queries import select_tasks
+from alcada.visits.models import Visit
+from alcada.visits.queries import select_visits
 
 ModelT = TypeVar("ModelT", bound=SyncedModel)
 
@@ -36,5 +44,9 @@ FEEDS: dict[str, Feed[Any]] = {
     "users": Feed(Membership, select_memberships),
     "leads": Feed(Lead, select_leads),
     "stage_changes": Feed(StageChange, select_stage_changes),
+    "tasks": Feed(Task, select_tasks),
+    "visits": Feed(Visit, select_visits),
+    "documents": Feed(Document, select_documents),
+    "media_items": Feed(MediaItem, select_media_items),
     "deletions": Feed(Tombstone, select_tombstones),
 }

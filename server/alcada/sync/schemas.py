@@ -4,7 +4,11 @@ from pydantic import Field
 
 from alcada.accounts.schemas import OrganizationRecord, UserRecord
 from alcada.core.schemas import ApiModel, Deletion
+from alcada.documents.schemas import DocumentRecord
 from alcada.leads.schemas import LeadRecord, StageChangeRecord
+from alcada.media.schemas import MediaItemRecord
+from alcada.tasks.schemas import TaskRecord
+from alcada.visits.schemas import VisitRecord
 
 
 class SyncPage(ApiModel):
@@ -15,6 +19,10 @@ class SyncPage(ApiModel):
     users: list[UserRecord]
     leads: list[LeadRecord]
     stage_changes: list[StageChangeRecord]
+    tasks: list[TaskRecord]
+    visits: list[VisitRecord]
+    documents: list[DocumentRecord]
+    media_items: list[MediaItemRecord]
     deletions: list[Deletion]
 
 

@@ -331,6 +331,45 @@ def upgrade() -> None:
         sqlite_where=sa.text("status = 'open'"),
     )
     op.create_table(
+        "documents",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "contract",
+                "financials",
+                "registration",
+                "guarantee",
+                "minutes",
+                "other",
+                name="documentcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("is_generated", sa.Boolean(), nullable=False),
+        sa.Column("deleted_at", sa.String(), nullable=True),
+        sa.Column("storage_path", sa.String(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("mime_type", sa.String(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("uploaded_by", sa.String(), nullable=False),
+        sa.Column("uploaded_at", sa.String(), nullable=False),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_documents_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_documents_org_id")),
+        sa.ForeignKeyConstraint(["uploaded_by"], ["users.id"], name=op.f("fk_documents_uploaded_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_lead_id"), "documents", ["lead_id"], unique=False)
+    op.create_index(
+        op.f("ix_documents_org_id_change_sequence"), "documents", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_table(
         "frozen_minutes",
         sa.Column("committee_id", sa.String(), nullable=False),
         sa.Column("snapshot", sa.JSON(), nullable=False),
@@ -341,6 +380,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("committee_id", name=op.f("pk_frozen_minutes")),
     )
     op.create_index(op.f("ix_frozen_minutes_publish_at"), "frozen_minutes", ["publish_at"], unique=False)
+    op.create_table(
+        "media_items",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column(
+            "parent_type",
+            sa.Enum("visit", "lead", "meeting", name="mediaparenttype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("parent_id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=True),
+        sa.Column(
+            "kind",
+            sa.Enum("photo", "video", "audio", "file", name="mediakind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("duration_sec", sa.Double(), nullable=True),
+        sa.Column("captured_at", sa.String(), nullable=False),
+        sa.Column("storage_path", sa.String(), nullable=False),
+        sa.Column("file_name", sa.String(), nullable=False),
+        sa.Column("mime_type", sa.String(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("uploaded_by", sa.String(), nullable=False),
+        sa.Column("uploaded_at", sa.String(), nullable=False),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_media_items_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_media_items_org_id")),
+        sa.ForeignKeyConstraint(["uploaded_by"], ["users.id"], name=op.f("fk_media_items_uploaded_by")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media_items")),
+    )
+    op.create_index(
+        op.f("ix_media_items_org_id_change_sequence"),
+        "media_items",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_media_items_parent_id"), "media_items", ["parent_id"], unique=False)
     op.create_table(
         "meeting_attachments",
         sa.Column("media_id", sa.String(), nullable=False),
@@ -410,6 +486,64 @@ def upgrade() -> None:
         ["org_id", "change_sequence"],
         unique=False,
     )
+    op.create_table(
+        "tasks",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("owner_id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=True),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column(
+            "priority",
+            sa.Enum("high", "medium", "low", name="priority", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("due_at", sa.String(), nullable=False),
+        sa.Column("done_at", sa.String(), nullable=True),
+        sa.Column("reminder", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.String(), nullable=True),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_tasks_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_tasks_org_id")),
+        sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_tasks_owner_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_tasks")),
+    )
+    op.create_index(
+        op.f("ix_tasks_org_id_change_sequence"), "tasks", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_index(op.f("ix_tasks_owner_id_id"), "tasks", ["owner_id", "id"], unique=False)
+    op.create_table(
+        "visits",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=False),
+        sa.Column("author_id", sa.String(), nullable=False),
+        sa.Column("visited_at", sa.String(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("accuracy_meters", sa.Double(), nullable=True),
+        sa.Column("address", sa.String(), nullable=True),
+        sa.Column("purpose", sa.String(), nullable=False),
+        sa.Column("findings", sa.String(), nullable=False),
+        sa.Column("next_steps", sa.String(), nullable=False),
+        sa.Column("media_ids", sa.JSON(), nullable=False),
+        sa.Column("pending_media_ids", sa.JSON(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.String(), nullable=False),
+        sa.Column("corrected_at", sa.String(), nullable=True),
+        sa.Column("deleted_at", sa.String(), nullable=True),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_visits_author_id")),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_visits_lead_id")),
+        sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_visits_org_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_visits")),
+    )
+    op.create_index(
+        op.f("ix_visits_org_id_change_sequence"), "visits", ["org_id", "change_sequence"], unique=False
+    )
+    op.create_index(op.f("ix_visits_org_id_id"), "visits", ["org_id", "id"], unique=False)
+    op.create_index(op.f("ix_visits_org_id_lead_id_id"), "visits", ["org_id", "lead_id", "id"], unique=False)
     op.create_table(
         "votes",
         sa.Column("id", sa.String(), nullable=False),

@@ -1,0 +1,1 @@
+"""Photos and videos of visits and leads; recordings and files of meetings."""
