@@ -3,6 +3,7 @@ from apscheduler.schedulers.background import BackgroundScheduler
 from alcada.core.database import Database
 from alcada.core.settings import Settings
 from alcada.mail.mailer import Mailer
+from alcada.mail.queue import send_queued_mail
 from alcada.storage.files import remove_abandoned_files
 
 
@@ -10,4 +11,5 @@ def create_scheduler(database: Database, settings: Settings, mailer: Mailer | No
     """Schedule the periodic jobs. Their work is stored in rows, so a restart loses none of it."""
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(remove_abandoned_files, "interval", hours=1, args=[settings])
+    scheduler.add_job(send_queued_mail, "interval", [database, mailer], seconds=5)
     return scheduler

@@ -6,6 +6,7 @@ from alcada.core.error_handlers import ErrorBody
 from alcada.documents.router import router as documents_router
 from alcada.leads.router import router as leads_router
 from alcada.media.router import router as media_router
+from alcada.pages.assets import create_static_app
 from alcada.sync.router import router as sync_router
 from alcada.tasks.router import router as tasks_router
 from alcada.visits.router import router as visits_router
@@ -28,3 +29,4 @@ def register_routes(app: FastAPI) -> None:
             responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
             generate_unique_id_function=lambda route: route.name,
         )
+    app.mount("/static", create_static_app())

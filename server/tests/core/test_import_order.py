@@ -18,7 +18,7 @@ LAYERS = [
     ["leads", "uploads"],
     ["auth"],
     ["accounts"],
-    ["audit", "mail", "storage"],
+    ["audit", "mail", "pages", "storage"],
     ["core"],
 ]
 LAYER_INDEXES = {package: index for index, layer in enumerate(LAYERS) for package in layer}

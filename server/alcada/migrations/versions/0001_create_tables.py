@@ -29,6 +29,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "queued_mails",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.String(), nullable=False),
+        sa.Column("message_bytes", sa.LargeBinary(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_queued_mails")),
+    )
+    op.create_index(
+        op.f("ix_queued_mails_next_attempt_at"), "queued_mails", ["next_attempt_at"], unique=False
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),

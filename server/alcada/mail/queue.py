@@ -1,0 +1,57 @@
+import logging
+from datetime import timedelta
+from email import message_from_bytes
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session
+
+from alcada.core.clock import get_current_time
+from alcada.core.database import Database
+from alcada.mail.content import MailAttachment, MailContent
+from alcada.mail.mailer import Mailer
+from alcada.mail.message import MESSAGE_POLICY, build_message
+from alcada.mail.models import QueuedMail
+
+RETRY_DELAYS = [timedelta(minutes=minutes) for minutes in (1, 5, 15, 60, 180, 360, 720, 1440)]
+
+logger = logging.getLogger(__name__)
+
+
+def queue_mail(
+    db_session: Session, recipient_email: str, content: MailContent, attachment: MailAttachment | None = None
+) -> None:
+    """Store a mail in the caller's transaction, so that it is sent only if that transaction commits."""
+    db_session.add(QueuedMail(message_bytes=build_message(recipient_email, content, attachment).as_bytes()))
+
+
+def send_queued_mail(database: Database, mailer: Mailer | None) -> None:
+    """Deliver the mails that are due, outside any transaction. With `mailer` set to None, discard them."""
+    while mail := find_due_mail(database):
+        try:
+            if mailer is not None:
+                mailer.send_message(message_from_bytes(mail.message_bytes, policy=MESSAGE_POLICY))
+        # Whatever the failure, the mail must move back, or it would block those behind it.
+        except Exception:
+            logger.exception("Delivery failed: mail_id=%d, attempt=%d", mail.id, mail.attempt_count + 1)
+            schedule_retry(database, mail.id)
+            # The next run continues, so an unreachable server costs each run one timeout.
+            return
+        with database.begin_write() as db_session:
+            db_session.execute(delete(QueuedMail).where(QueuedMail.id == mail.id))
+
+
+def find_due_mail(database: Database) -> QueuedMail | None:
+    statement = select(QueuedMail).where(QueuedMail.next_attempt_at <= get_current_time())
+    with database.begin_read() as db_session:
+        return db_session.scalar(statement.order_by(QueuedMail.next_attempt_at, QueuedMail.id).limit(1))
+
+
+def schedule_retry(database: Database, mail_id: int) -> None:
+    with database.begin_write() as db_session:
+        mail = db_session.get_one(QueuedMail, mail_id)
+        if mail.attempt_count == len(RETRY_DELAYS):
+            logger.error("Mail abandoned after its last retry: mail_id=%d", mail_id)
+            db_session.delete(mail)
+        else:
+            mail.next_attempt_at = get_current_time() + RETRY_DELAYS[mail.attempt_count]
+            mail.attempt_count += 1

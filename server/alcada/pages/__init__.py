@@ -1,0 +1,1 @@
+"""What all server-rendered pages share: layout, assets, languages and browser security."""
