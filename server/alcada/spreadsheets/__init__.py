@@ -1,0 +1,1 @@
+"""Lead import from CSV and XLSX, and export to XLSX."""
