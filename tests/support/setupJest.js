@@ -5,6 +5,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
 
 // Jest has no layout, and FlashList renders no row until it measures a viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -5,7 +5,7 @@ const METRICS = {
   typography: TYPOGRAPHY,
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 },
   radius: { card: 24, leadCard: 20, button: 16, field: 12, pill: 999 },
-  sizes: { control: 52, touchTarget: 44, chip: 36, floatingButton: 60 },
+  sizes: { control: 52, touchTarget: 44, chip: 36, floatingButton: 60, progressBar: 6 },
   motion: { pressScale: 0.97, pressDurationMs: 100, durationMs: 250 },
 };
 

@@ -4,6 +4,7 @@ export { ErrorView } from './feedback/ErrorView';
 export { MissingRecordScreen } from './feedback/MissingRecordScreen';
 export { Notice, PermissionNotice } from './feedback/Notice';
 export { ProgressBar } from './feedback/ProgressBar';
+export { SegmentedBar } from './feedback/SegmentedBar';
 export { Skeleton } from './feedback/Skeleton';
 export { SyncBanner } from './feedback/SyncBanner';
 

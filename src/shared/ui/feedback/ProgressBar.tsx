@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useReducedMotion } from 'react-native-reanimated';
-import { useTheme, type Tone } from '../../theme';
-
-const BAR_HEIGHT = 6;
+import { useTheme, useThemedStyles, type Theme, type Tone } from '../../theme';
 
 interface ProgressBarProps {
   /** From 0 to 1. NaN, the result of 0 / 0, counts as 0. */
@@ -16,6 +14,7 @@ interface ProgressBarProps {
 
 export function ProgressBar({ value, label, tone = 'brand' }: ProgressBarProps): ReactNode {
   const { colors, motion, tones } = useTheme();
+  const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
   const percent = Math.round(clamp(value || 0, 0, 1) * 100);
   const trackColor = tone === 'accent' ? colors.summaryTrack : colors.divider;
@@ -46,6 +45,7 @@ export function ProgressBar({ value, label, tone = 'brand' }: ProgressBarProps):
   );
 }
 
-const styles = StyleSheet.create({
-  bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 },
-});
+const createStyles = ({ radius, sizes }: Theme) =>
+  StyleSheet.create({
+    bar: { height: sizes.progressBar, borderRadius: radius.pill },
+  });

@@ -4,20 +4,30 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme, useThemedStyles, type Theme } from '../../theme';
+import { useDiscardConfirmation } from '../forms/useDiscardConfirmation';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 import { ToastHost } from './ToastHost';
 
 export interface BottomSheetProps extends SheetPanelProps {
+  /** While true, `onClose` is called only after the user agrees to discard the changes. */
+  isDirty?: boolean;
   /** Called once the sheet has left the screen. Until then iOS cannot present a picker, alert or modal. */
   onDismiss?(): void;
 }
 
-export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): ReactNode {
-  const { isVisible, title, onClose } = panelProps;
+export function BottomSheet({ isDirty, onClose, onDismiss, ...panelProps }: BottomSheetProps): ReactNode {
+  const { isVisible, title } = panelProps;
   const { spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const confirmDiscard = useDiscardConfirmation();
   useAndroidDismissEvent(isVisible, onDismiss);
+
+  const requestClose = async (): Promise<void> => {
+    if (!isDirty || (await confirmDiscard())) {
+      onClose();
+    }
+  };
 
   return (
     <Modal
@@ -27,7 +37,7 @@ export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): Rea
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => onClose()}
+      onRequestClose={requestClose}
       onDismiss={onDismiss}
     >
       {/* An Android modal is a separate window, outside the app's gesture root. */}
@@ -41,10 +51,10 @@ export function BottomSheet({ onDismiss, ...panelProps }: BottomSheetProps): Rea
             testID="sheet-backdrop"
             aria-hidden
             tabIndex={-1}
-            onPress={() => onClose()}
+            onPress={requestClose}
             style={StyleSheet.absoluteFill}
           />
-          <SheetPanel {...panelProps} />
+          <SheetPanel {...panelProps} onClose={requestClose} />
         </KeyboardAvoidingView>
         {isVisible && <ToastHost position="top" />}
       </GestureHandlerRootView>
