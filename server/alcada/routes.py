@@ -7,6 +7,7 @@ from alcada.documents.router import router as documents_router
 from alcada.leads.router import router as leads_router
 from alcada.media.router import router as media_router
 from alcada.pages.assets import create_static_app
+from alcada.scoring.router import router as scoring_router
 from alcada.sync.router import router as sync_router
 from alcada.tasks.router import router as tasks_router
 from alcada.visits.router import router as visits_router
@@ -14,6 +15,7 @@ from alcada.visits.router import router as visits_router
 ROUTERS = (
     sync_router,
     leads_router,
+    scoring_router,
     tasks_router,
     visits_router,
     documents_router,

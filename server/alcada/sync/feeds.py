@@ -17,6 +17,8 @@ from alcada.leads.models import Lead, StageChange
 from alcada.leads.queries import select_leads, select_stage_changes
 from alcada.media.models import MediaItem
 from alcada.media.queries import select_media_items
+from alcada.scoring.models import FinancialStatement
+from alcada.scoring.service import select_financial_statements
 from alcada.tasks.models import Task
 from alcada.tasks.queries import select_tasks
 from alcada.visits.models import Visit
@@ -48,5 +50,6 @@ FEEDS: dict[str, Feed[Any]] = {
     "visits": Feed(Visit, select_visits),
     "documents": Feed(Document, select_documents),
     "media_items": Feed(MediaItem, select_media_items),
+    "financial_statements": Feed(FinancialStatement, select_financial_statements),
     "deletions": Feed(Tombstone, select_tombstones),
 }

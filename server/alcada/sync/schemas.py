@@ -7,6 +7,7 @@ from alcada.core.schemas import ApiModel, Deletion
 from alcada.documents.schemas import DocumentRecord
 from alcada.leads.schemas import LeadRecord, StageChangeRecord
 from alcada.media.schemas import MediaItemRecord
+from alcada.scoring.schemas import FinancialStatementRecord
 from alcada.tasks.schemas import TaskRecord
 from alcada.visits.schemas import VisitRecord
 
@@ -23,6 +24,7 @@ class SyncPage(ApiModel):
     visits: list[VisitRecord]
     documents: list[DocumentRecord]
     media_items: list[MediaItemRecord]
+    financial_statements: list[FinancialStatementRecord]
     deletions: list[Deletion]
 
 

@@ -4,7 +4,7 @@ import subprocess
 import sys
 
 import pytest
-from hypothesis import given, seed
+from hypothesis import given
 from hypothesis import strategies as st
 
 from alcada.scoring.ratio_definitions import RatioKey, round_ratio
@@ -24,7 +24,6 @@ ratio_values = st.floats(-1, 3) | st.floats(allow_nan=False)
 ascending_pairs = st.tuples(ratio_values, ratio_values).map(sorted)
 
 
-@seed(1)
 @given(ratios=ratio_mappings)
 def test_score_is_an_integer_from_0_to_1000(ratios):
     score = compute_score(ratios)
@@ -34,7 +33,6 @@ def test_score_is_an_integer_from_0_to_1000(ratios):
 
 
 @pytest.mark.parametrize("key", [key for key in RatioKey if key != "liabilities_to_assets"])
-@seed(1)
 @given(ratios=ratio_mappings, values=ascending_pairs)
 def test_higher_ratio_never_lowers_score(key, ratios, values):
     lower, higher = values
@@ -42,7 +40,6 @@ def test_higher_ratio_never_lowers_score(key, ratios, values):
     assert compute_score({**ratios, key: higher}) >= compute_score({**ratios, key: lower})
 
 
-@seed(1)
 @given(ratios=ratio_mappings, values=ascending_pairs)
 def test_higher_leverage_never_raises_score(ratios, values):
     lower, higher = values
