@@ -381,6 +381,50 @@ def upgrade() -> None:
         op.f("ix_documents_org_id_change_sequence"), "documents", ["org_id", "change_sequence"], unique=False
     )
     op.create_table(
+        "evaluation_requests",
+        sa.Column("lead_id", sa.String(), nullable=False),
+        sa.Column("due_at", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_evaluation_requests_lead_id")),
+        sa.PrimaryKeyConstraint("lead_id", name=op.f("pk_evaluation_requests")),
+    )
+    op.create_table(
+        "financial_statements",
+        sa.Column("id", sa.String(), nullable=False),
+        sa.Column("lead_id", sa.String(), nullable=False),
+        sa.Column("fiscal_year", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("entered_by", sa.String(), nullable=False),
+        sa.Column("entered_at", sa.String(), nullable=False),
+        sa.Column("net_sales", sa.Integer(), nullable=False),
+        sa.Column("operating_profit", sa.Integer(), nullable=False),
+        sa.Column("net_profit", sa.Integer(), nullable=False),
+        sa.Column("depreciation", sa.Integer(), nullable=False),
+        sa.Column("current_assets", sa.Integer(), nullable=False),
+        sa.Column("total_assets", sa.Integer(), nullable=False),
+        sa.Column("current_liabilities", sa.Integer(), nullable=False),
+        sa.Column("total_liabilities", sa.Integer(), nullable=False),
+        sa.Column("retained_earnings", sa.Integer(), nullable=False),
+        sa.Column("org_id", sa.String(), nullable=False),
+        sa.Column("change_sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["entered_by"], ["users.id"], name=op.f("fk_financial_statements_entered_by")
+        ),
+        sa.ForeignKeyConstraint(["lead_id"], ["leads.id"], name=op.f("fk_financial_statements_lead_id")),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_financial_statements_org_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_financial_statements")),
+        sa.UniqueConstraint(
+            "lead_id", "fiscal_year", name=op.f("uq_financial_statements_lead_id_fiscal_year")
+        ),
+    )
+    op.create_index(
+        op.f("ix_financial_statements_org_id_change_sequence"),
+        "financial_statements",
+        ["org_id", "change_sequence"],
+        unique=False,
+    )
+    op.create_table(
         "frozen_minutes",
         sa.Column("committee_id", sa.String(), nullable=False),
         sa.Column("snapshot", sa.JSON(), nullable=False),
