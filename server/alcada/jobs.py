@@ -1,5 +1,6 @@
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from alcada.committees.evaluations import process_evaluation_requests
 from alcada.core.database import Database
 from alcada.core.settings import Settings
 from alcada.mail.mailer import Mailer
@@ -12,4 +13,5 @@ def create_scheduler(database: Database, settings: Settings, mailer: Mailer | No
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(remove_abandoned_files, "interval", hours=1, args=[settings])
     scheduler.add_job(send_queued_mail, "interval", [database, mailer], seconds=5)
+    scheduler.add_job(process_evaluation_requests, "interval", [database, settings.scorecard_path], seconds=1)
     return scheduler

@@ -1,7 +1,8 @@
 from fastapi import FastAPI
 
-import alcada.committees.models  # noqa: F401
 from alcada.auth.router import router as auth_router
+from alcada.committees.agenda_router import router as agenda_router
+from alcada.committees.router import router as committees_router
 from alcada.core.error_handlers import ErrorBody
 from alcada.documents.router import router as documents_router
 from alcada.leads.router import router as leads_router
@@ -18,6 +19,8 @@ ROUTERS = (
     scoring_router,
     tasks_router,
     visits_router,
+    committees_router,
+    agenda_router,
     documents_router,
     media_router,
     auth_router,

@@ -1,9 +1,11 @@
+import hashlib
+import json
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Any
 
-from sqlalchemy import JSON, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint, cast, text
+from sqlalchemy.orm import Mapped, column_property, mapped_column, relationship
 
 from alcada.core.changes import SyncedModel, build_change_index
 from alcada.core.clock import get_current_time
@@ -35,7 +37,10 @@ class Committee(SyncedModel):
     __tablename__ = "committees"
     __table_args__ = (build_change_index(), Index(None, "status", "scheduled_at"))
 
-    scheduled_at: Mapped[datetime]
+    id: Mapped[PrimaryKey] = mapped_column()
+    scheduled_at: Mapped[datetime] = mapped_column()
+    # Chronological and unique, as a page cursor must be. `id` is the column above, not the builtin.
+    sort_key: Mapped[str] = column_property(cast(scheduled_at, String) + cast(id, String))  # noqa: A003
     status: Mapped[CommitteeStatus] = mapped_column(default=CommitteeStatus.SCHEDULED)
     secretary_id: Mapped[str] = mapped_column(ForeignKey("users.id"))
     minutes: Mapped[str] = mapped_column(default="")
@@ -51,10 +56,6 @@ class Committee(SyncedModel):
     quorum: Mapped[dict[str, Any] | None]
     # The meeting's local date when its agenda was mailed. Moving it to another day mails the agenda again.
     agenda_mailed_for: Mapped[date | None]
-
-    agenda_items: Mapped[list["AgendaItem"]] = relationship(
-        back_populates="committee", order_by="AgendaItem.order"
-    )
 
 
 class AgendaItem(SyncedModel):
@@ -96,7 +97,7 @@ class AgendaItem(SyncedModel):
     previous_approved_item_id: Mapped[str | None]
     previous_decision: Mapped[Decision | None]
 
-    committee: Mapped[Committee] = relationship(back_populates="agenda_items")
+    committee: Mapped[Committee] = relationship()
     lead: Mapped[Lead] = relationship()
     votes: Mapped[list["Vote"]] = relationship(lazy="selectin", order_by="Vote.cast_at")
 
@@ -137,3 +138,8 @@ class FrozenMinutes(Base):
     snapshot: Mapped[dict[str, Any]]
     # When to attach the extracts and queue the mail. Null once that is done.
     publish_at: Mapped[datetime | None] = mapped_column(index=True)
+
+    @property
+    def sha256(self) -> str:
+        """Printed on the PDFs and logged at the close, so an auditor can match one against the other."""
+        return hashlib.sha256(json.dumps(self.snapshot, sort_keys=True).encode()).hexdigest()

@@ -9,6 +9,9 @@ from sqlalchemy import Select, or_, select
 
 from alcada.accounts.models import Membership, Organization
 from alcada.accounts.service import select_memberships, select_organization
+from alcada.committees.models import AgendaItem, Committee
+from alcada.committees.queries import select_agenda_items, select_committees
+from alcada.committees.records import build_agenda_item_record, build_committee_record
 from alcada.core.actor import Actor
 from alcada.core.changes import SyncedModel, Tombstone
 from alcada.documents.models import Document
@@ -51,5 +54,7 @@ FEEDS: dict[str, Feed[Any]] = {
     "documents": Feed(Document, select_documents),
     "media_items": Feed(MediaItem, select_media_items),
     "financial_statements": Feed(FinancialStatement, select_financial_statements),
+    "committees": Feed(Committee, select_committees, build_committee_record),
+    "agenda_items": Feed(AgendaItem, select_agenda_items, build_agenda_item_record),
     "deletions": Feed(Tombstone, select_tombstones),
 }

@@ -3,6 +3,8 @@ from typing import Literal
 from pydantic import Field
 
 from alcada.accounts.schemas import OrganizationRecord, UserRecord
+from alcada.committees.agenda_schemas import AgendaItemRecord
+from alcada.committees.schemas import CommitteeRecord
 from alcada.core.schemas import ApiModel, Deletion
 from alcada.documents.schemas import DocumentRecord
 from alcada.leads.schemas import LeadRecord, StageChangeRecord
@@ -25,6 +27,8 @@ class SyncPage(ApiModel):
     documents: list[DocumentRecord]
     media_items: list[MediaItemRecord]
     financial_statements: list[FinancialStatementRecord]
+    committees: list[CommitteeRecord]
+    agenda_items: list[AgendaItemRecord]
     deletions: list[Deletion]
 
 
