@@ -1,6 +1,7 @@
 import NativeDateTimePicker from '@react-native-community/datetimepicker';
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { renderWithDevice } from '../../../../../tests/support/renderWithDevice';
 import type { DateTimePickerProps } from '../../contracts/system';
 import { IosDateTimePicker } from '../IosDateTimePicker';
 
@@ -18,20 +19,19 @@ function renderPicker(overrides: Partial<DateTimePickerProps> = {}): DateTimePic
     onCancel: jest.fn(),
     ...overrides,
   };
-  render(<IosDateTimePicker {...props} />);
+  renderWithDevice(<IosDateTimePicker {...props} />);
   return props;
 }
 
-function closeSheet(buttonName: string): void {
+function pressButton(buttonName: string): void {
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
-  screen.UNSAFE_getByType(Modal).props.onDismiss();
 }
 
 test('confirms the selected date and time', () => {
   const { onConfirm } = renderPicker();
 
   fireEvent(screen.UNSAFE_getByType(NativeDateTimePicker), 'valueChange', {}, LATER_DATE);
-  closeSheet('Done');
+  pressButton('Done');
 
   expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
 });
@@ -39,7 +39,7 @@ test('confirms the selected date and time', () => {
 test('confirms the minimum when the initial value is earlier', () => {
   const { onConfirm } = renderPicker({ minimumDate: LATER_DATE });
 
-  closeSheet('Done');
+  pressButton('Done');
 
   expect(onConfirm).toHaveBeenCalledWith(LATER_DATE);
 });
@@ -47,16 +47,17 @@ test('confirms the minimum when the initial value is earlier', () => {
 test('cancels when the sheet is closed', () => {
   const { onCancel, onConfirm } = renderPicker();
 
-  closeSheet('Close');
+  pressButton('Close');
 
   expect(onCancel).toHaveBeenCalled();
   expect(onConfirm).not.toHaveBeenCalled();
 });
 
-test('does not confirm before the sheet has been dismissed', () => {
-  const { onConfirm } = renderPicker();
+test('confirms only after the sheet has been dismissed', () => {
+  const onConfirm = jest.fn(() => screen.queryByText('Due'));
+  renderPicker({ onConfirm });
 
-  fireEvent.press(screen.getByRole('button', { name: 'Done' }));
+  pressButton('Done');
 
-  expect(onConfirm).not.toHaveBeenCalled();
+  expect(onConfirm).toHaveReturnedWith(null);
 });

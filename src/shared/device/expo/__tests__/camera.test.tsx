@@ -85,6 +85,21 @@ test('records H.264 at a capped bitrate within the limits', async () => {
   expect(screen.getByTestId('camera')).toHaveProp('videoBitrate', 4_000_000);
 });
 
+test('stops the native recording', () => {
+  const { ref } = renderCamera('video');
+
+  ref.current?.stopRecording();
+
+  expect(nativeCamera.stopRecording).toHaveBeenCalled();
+});
+
+test('rejects when the photo capture fails', async () => {
+  nativeCamera.takePictureAsync.mockRejectedValue(new Error('Camera is not ready'));
+  const { ref } = renderCamera('photo');
+
+  await expect(ref.current?.takePhoto()).rejects.toThrow('Camera is not ready');
+});
+
 test('rejects when the recording yields no file', async () => {
   nativeCamera.recordAsync.mockResolvedValue(undefined);
   const { ref } = renderCamera('video');
