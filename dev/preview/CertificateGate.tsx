@@ -6,8 +6,13 @@ import { CertificatePage } from './CertificatePage';
 
 const RETRY_DELAY_MS = 2000;
 const REQUEST_TIMEOUT_MS = 10_000;
+// Browsers forget a certificate exception, so the result is kept only for the life of the tab.
+const SESSION_STORAGE_KEY = 'preview.isGateOpen';
 
-type ServerStatus = 'checking' | 'unreachable' | 'reached';
+interface CertificateGateProps {
+  serverUrl: string;
+  children: ReactNode;
+}
 
 /** A page cannot tell an untrusted certificate from a stopped server: both reject the request. */
 function checkServerHealth(serverUrl: string): Promise<boolean> {
@@ -20,49 +25,36 @@ function checkServerHealth(serverUrl: string): Promise<boolean> {
   );
 }
 
-function useServerStatus(serverUrl: string): ServerStatus {
-  const storageKey = `preview.reachedServer.${serverUrl}`;
-  const [status, setStatus] = useState<ServerStatus>(() =>
-    localStorage.getItem(storageKey) ? 'reached' : 'checking',
-  );
-  const hasReachedServer = status === 'reached';
-
-  useEffect(() => {
-    if (hasReachedServer) {
-      return;
-    }
-    async function updateStatus(): Promise<void> {
-      if (await checkServerHealth(serverUrl)) {
-        localStorage.setItem(storageKey, 'true');
-      }
-      setStatus(localStorage.getItem(storageKey) ? 'reached' : 'unreachable');
-    }
-    void updateStatus();
-    const timer = setInterval(updateStatus, RETRY_DELAY_MS);
-    return () => clearInterval(timer);
-  }, [hasReachedServer, serverUrl, storageKey]);
-
-  return status;
-}
-
-/** Withholds `children` until this browser profile has reached `serverUrl` once, so offline starts work. */
-export function CertificateGate({
-  serverUrl,
-  children,
-}: {
-  serverUrl: string;
-  children: ReactNode;
-}): ReactNode {
-  const status = useServerStatus(serverUrl);
+/** Withholds `children` until this tab reaches `serverUrl` or the user continues offline. */
+export function CertificateGate({ serverUrl, children }: CertificateGateProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(() => sessionStorage.getItem(SESSION_STORAGE_KEY) !== null);
+  const [hasCheckFailed, setHasCheckFailed] = useState(false);
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   useFonts(fontAssets);
 
-  if (status === 'reached') {
+  useEffect(() => {
+    if (isOpen) {
+      sessionStorage.setItem(SESSION_STORAGE_KEY, 'true');
+      return;
+    }
+    async function pollServer(): Promise<void> {
+      if (await checkServerHealth(serverUrl)) {
+        setIsOpen(true);
+      } else {
+        setHasCheckFailed(true);
+      }
+    }
+    void pollServer();
+    const timer = setInterval(pollServer, RETRY_DELAY_MS);
+    return () => clearInterval(timer);
+  }, [isOpen, serverUrl]);
+
+  if (isOpen) {
     return children;
   }
   return (
     <ThemeProvider colorScheme={colorScheme}>
-      {status === 'unreachable' && <CertificatePage serverUrl={serverUrl} />}
+      {hasCheckFailed && <CertificatePage serverUrl={serverUrl} onContinueOffline={() => setIsOpen(true)} />}
     </ThemeProvider>
   );
 }

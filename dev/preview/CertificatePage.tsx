@@ -7,7 +7,12 @@ import { PREVIEW_MESSAGES } from './messages';
 
 const MAX_CONTENT_WIDTH = 440;
 
-export function CertificatePage({ serverUrl }: { serverUrl: string }): ReactNode {
+interface CertificatePageProps {
+  serverUrl: string;
+  onContinueOffline(): void;
+}
+
+export function CertificatePage({ serverUrl, onContinueOffline }: CertificatePageProps): ReactNode {
   const styles = useThemedStyles(createStyles);
   const messages = PREVIEW_MESSAGES[resolveLanguage(navigator.language)].certificate;
 
@@ -43,6 +48,7 @@ export function CertificatePage({ serverUrl }: { serverUrl: string }): ReactNode
             {messages.hint}
           </AppText>
         </View>
+        <Button variant="text" label={messages.continueOffline} onPress={onContinueOffline} />
       </ScrollView>
     </View>
   );
