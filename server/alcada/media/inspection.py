@@ -3,6 +3,7 @@ from pathlib import Path
 
 import filetype
 
+from alcada.core.errors import FieldValidationError
 from alcada.media.errors import (
     RecordingTooLargeError,
     UnsupportedAudioError,
@@ -60,7 +61,9 @@ def inspect_video(path: Path, file_name: str, declared_duration_sec: float | Non
     if video_format is None:
         raise UnsupportedVideoError
     duration_sec = read_duration_sec(path) or declared_duration_sec
-    if duration_sec is not None and duration_sec >= REFUSED_VIDEO_DURATION_SEC:
+    if duration_sec is None:
+        raise FieldValidationError({"durationSec": "Required when the video does not state its duration."})
+    if duration_sec >= REFUSED_VIDEO_DURATION_SEC:
         raise VideoTooLongError(duration_sec=duration_sec)
     return build_metadata(path, file_name, video_format, duration_sec)
 

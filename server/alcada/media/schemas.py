@@ -11,7 +11,7 @@ from alcada.uploads.schemas import UploadForm
 KINDS_BY_PARENT_TYPE = {
     MediaParentType.VISIT: {MediaKind.PHOTO, MediaKind.VIDEO},
     MediaParentType.LEAD: {MediaKind.PHOTO, MediaKind.VIDEO},
-    MediaParentType.MEETING: {MediaKind.PHOTO, MediaKind.AUDIO, MediaKind.FILE},
+    MediaParentType.MEETING: set(MediaKind),
 }
 
 
@@ -20,7 +20,10 @@ class MediaUpload(UploadForm):
     parent_id: RecordId
     kind: MediaKind
     duration_sec: float | None = Field(
-        default=None, ge=0, allow_inf_nan=False, description="The header of an MP4 or MOV video overrides it."
+        default=None,
+        ge=0,
+        allow_inf_nan=False,
+        description="A video needs it unless its MP4 or MOV header states a duration, which overrides it.",
     )
     captured_at: Timestamp | None = None
 

@@ -1,9 +1,10 @@
+import hashlib
 import re
 import unicodedata
 from dataclasses import dataclass
 from pathlib import Path, PurePosixPath
 
-from alcada.storage.errors import FileTooLargeError
+from alcada.storage.errors import EmptyFileError, FileTooLargeError
 from alcada.storage.file_types import FileFormat, get_extension
 
 DEFAULT_FILE_STEM = "file"
@@ -17,7 +18,8 @@ class FileMetadata:
     file_name: str
     mime_type: str
     size_bytes: int
-    duration_sec: float | None = None
+    sha256: str
+    duration_sec: float | None
 
 
 def build_metadata(
@@ -28,7 +30,18 @@ def build_metadata(
     if extension not in file_format:
         stem, extension = file_name, next(iter(file_format))
     truncated_stem = stem.encode()[:MAX_STEM_BYTES].decode(errors="ignore")
-    return FileMetadata(truncated_stem + extension, file_format[extension], path.stat().st_size, duration_sec)
+    return FileMetadata(
+        file_name=truncated_stem + extension,
+        mime_type=file_format[extension],
+        size_bytes=path.stat().st_size,
+        sha256=compute_sha256(path),
+        duration_sec=duration_sec,
+    )
+
+
+def compute_sha256(path: Path) -> str:
+    with path.open("rb") as file:
+        return hashlib.file_digest(file, "sha256").hexdigest()
 
 
 def sanitize_file_name(file_name: str) -> str:
@@ -41,5 +54,7 @@ def sanitize_file_name(file_name: str) -> str:
 
 def check_file_size(path: Path, size_error: type[FileTooLargeError]) -> None:
     size_bytes = path.stat().st_size
+    if size_bytes == 0:
+        raise EmptyFileError
     if size_bytes > size_error.max_size_bytes:
         raise size_error(size_bytes=size_bytes)

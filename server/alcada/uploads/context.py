@@ -1,4 +1,3 @@
-import hashlib
 from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
@@ -16,7 +15,6 @@ from alcada.auth.idempotency import IdempotentRequest, compute_request_digest
 from alcada.core.actor import Actor
 from alcada.core.dependencies import AppDatabase, AppSettings
 from alcada.core.errors import ApiError
-from alcada.storage.errors import EmptyFileError
 from alcada.storage.files import generate_file_path, move_file_durably, reserve_temporary_path
 from alcada.storage.metadata import FileMetadata
 from alcada.storage.schemas import StoredFileRecord
@@ -47,11 +45,11 @@ class UploadContext:
         """Validate and store the file of `form`. Only then take the write lock, to call `add_row`."""
         file_path = generate_file_path(self.settings)
         with reserve_temporary_path(self.settings) as temporary_path:
-            file_digest = await copy_upload(form.file, temporary_path)
+            await copy_upload(form.file, temporary_path)
             metadata = await run_in_threadpool(inspect_file, form, temporary_path)
             await run_in_threadpool(move_file_durably, temporary_path, file_path)
 
-        writer = self.build_write_context(form, file_digest)
+        writer = self.build_write_context(form, metadata)
         try:
             record = await run_in_threadpool(
                 lambda: writer.call_service(response_type, add_row, form, metadata, file_path.name)
@@ -67,26 +65,20 @@ class UploadContext:
             await run_in_threadpool(file_path.unlink)
         return record
 
-    def build_write_context(self, form: UploadForm, file_digest: bytes) -> WriteContext:
+    def build_write_context(self, form: UploadForm, metadata: FileMetadata) -> WriteContext:
         if self.idempotency_key is None:
             return WriteContext(self.database, self.actor, None)
         # The raw body cannot identify a retry, because each attempt has a new multipart boundary.
-        content = form.model_dump_json(exclude={"file"}).encode() + file_digest
+        content = (form.model_dump_json(exclude={"file"}) + metadata.sha256).encode()
         digest = compute_request_digest(self.request.method, self.request.scope["path"], content)
         idempotent_request = IdempotentRequest(self.actor.user_id, self.idempotency_key, digest)
         return WriteContext(self.database, self.actor, idempotent_request)
 
 
-async def copy_upload(upload: UploadFile, target_path: Path) -> bytes:
-    """Return the SHA-256 digest of the copied content."""
-    if upload.size == 0:
-        raise EmptyFileError
-    file_hash = hashlib.sha256()
+async def copy_upload(upload: UploadFile, target_path: Path) -> None:
     async with aiofiles.open(target_path, "wb") as target_file:
         while chunk := await upload.read(CHUNK_SIZE_BYTES):
-            file_hash.update(chunk)
             await target_file.write(chunk)
-    return file_hash.digest()
 
 
 Uploader = Annotated[UploadContext, Depends()]
