@@ -3,7 +3,7 @@ from pathlib import Path
 from threading import BoundedSemaphore
 
 import filetype
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from alcada.core.errors import NotFoundError
 from alcada.core.settings import Settings
@@ -55,10 +55,14 @@ def render_thumbnail(photo_path: Path) -> bytes:
         photo.draft("RGB", THUMBNAIL_SIZE)
         check_pixel_count(photo, MAX_DECODED_PIXEL_COUNT)
         photo.thumbnail(THUMBNAIL_SIZE)
-        foreground = ImageOps.exif_transpose(photo).convert("RGBA")
+        foreground = photo.convert("RGBA")
+        orientation = photo.getexif().get(ExifTags.Base.Orientation)
 
     thumbnail = Image.new("RGB", foreground.size, "white")
     thumbnail.paste(foreground, mask=foreground)
+    # `exif_transpose` re-encodes every tag and fails on a malformed one, so it gets only the orientation.
+    thumbnail.getexif()[ExifTags.Base.Orientation] = orientation
+    ImageOps.exif_transpose(thumbnail, in_place=True)
     output = BytesIO()
     thumbnail.save(output, "JPEG", quality=80)
     return output.getvalue()

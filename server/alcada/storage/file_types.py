@@ -62,6 +62,8 @@ PKCS7_SIGNED_DATA_OID = bytes.fromhex("06092a864886f70d010702")
 PDF_SIGNATURE_PATTERN = re.compile(rb".{0,1024}%PDF-\d", re.DOTALL)
 # The "binary data bytes" of WHATWG MIME Sniffing, except 0x1A, which ends a CNAB file.
 BINARY_BYTE_PATTERN = re.compile(rb"[\x00-\x08\x0b\x0e-\x19\x1c-\x1f]")
+# Exports of old ERPs hold a few such bytes. In compressed data their ratio is about 0.1.
+MAX_BINARY_BYTE_RATIO = 0.02
 
 
 def read_header(path: Path) -> bytes:
@@ -86,13 +88,15 @@ def detect_document_format(path: Path, file_name: str) -> FileFormat:
     # Installers are OLE containers and scripts are text, so these two formats need a known extension.
     if header.startswith(OLE_SIGNATURE) and extension in OLE_FORMAT:
         return OLE_FORMAT
-    if is_text(header) and (extension in TEXT_FORMAT or not extension):
+    if is_text(header) and extension in TEXT_FORMAT:
         return TEXT_FORMAT
     if image_format := IMAGE_FORMATS.get(filetype.guess_mime(header)):
         return image_format
+    if is_text(header) and not extension:
+        return TEXT_FORMAT
     raise UnsupportedFileTypeError(extension=extension)
 
 
 def is_text(header: bytes) -> bool:
     is_utf16 = header.startswith((codecs.BOM_UTF16_LE, codecs.BOM_UTF16_BE))
-    return is_utf16 or not BINARY_BYTE_PATTERN.search(header)
+    return is_utf16 or len(BINARY_BYTE_PATTERN.findall(header)) <= len(header) * MAX_BINARY_BYTE_RATIO

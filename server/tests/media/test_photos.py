@@ -2,13 +2,14 @@ import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from tests.support.clients import read_error, read_json
 from tests.support.sample_files import HTML_CONTENT, PDF_CONTENT, build_image, build_mp4
 from tests.support.uploads import JPEG_CONTENT, post_media
 
-ROTATE_90_ORIENTATION = 6
+ROTATE_90_ENTRY = struct.pack(">HHIH2x", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+MISTYPED_RESOLUTION_ENTRY = struct.pack(">HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72")
 START_OF_FRAME = b"\xff\xc0\x00\x11\x08"
 
 
@@ -22,6 +23,10 @@ def get_thumbnail(client, media_item):
 
 def open_thumbnail(client, photo):
     return Image.open(BytesIO(get_thumbnail(client, photo).content), formats=["JPEG"])
+
+
+def build_exif(entries):
+    return b"Exif\0\0MM\0*" + struct.pack(">IH", 8, len(entries)) + b"".join(entries) + bytes(4)
 
 
 def build_jpeg_with_declared_size(side_pixels):
@@ -108,10 +113,13 @@ def test_thumbnail_keeps_the_aspect_ratio(agent_client, lead, image_format, mode
     assert open_thumbnail(agent_client, photo).size == (480, 360)
 
 
-def test_thumbnail_applies_the_exif_orientation(agent_client, lead):
-    exif = Image.Exif()
-    exif[ExifTags.Base.Orientation] = ROTATE_90_ORIENTATION
-    photo = upload_photo(agent_client, lead, build_image(size=(1600, 1200), exif=exif))
+@pytest.mark.parametrize(
+    "exif_entries",
+    [[ROTATE_90_ENTRY], [ROTATE_90_ENTRY, MISTYPED_RESOLUTION_ENTRY]],
+    ids=["valid", "malformed"],
+)
+def test_thumbnail_applies_the_exif_orientation(agent_client, lead, exif_entries):
+    photo = upload_photo(agent_client, lead, build_image(size=(1600, 1200), exif=build_exif(exif_entries)))
 
     assert open_thumbnail(agent_client, photo).size == (360, 480)
 

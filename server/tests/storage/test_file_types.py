@@ -26,6 +26,7 @@ ACCEPTED_FILES = {
     "utf-8.csv": (CSV_TEXT.encode(), "text/csv"),
     "utf-8-bom.csv": (CSV_TEXT.encode("utf-8-sig"), "text/csv"),
     "windows-1252.csv": (CSV_TEXT.encode("cp1252"), "text/csv"),
+    "stray-nul.csv": (CSV_TEXT.encode() * 2 + b"\x00", "text/csv"),
     "bitmap-prefix.csv": (b"BMG;318\r\n", "text/csv"),
     "windows-1252.txt": (CSV_TEXT.encode("cp1252"), "text/plain"),
     "utf-16.txt": (CSV_TEXT.encode("utf-16"), "text/plain"),
