@@ -1,5 +1,6 @@
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from alcada.auth.purge import purge_expired_rows
 from alcada.committees.evaluations import process_evaluation_requests
 from alcada.core.database import Database
 from alcada.core.settings import Settings
@@ -12,6 +13,7 @@ def create_scheduler(database: Database, settings: Settings, mailer: Mailer | No
     """Schedule the periodic jobs. Their work is stored in rows, so a restart loses none of it."""
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(remove_abandoned_files, "interval", hours=1, args=[settings])
-    scheduler.add_job(send_queued_mail, "interval", [database, mailer], seconds=5)
+    scheduler.add_job(send_queued_mail, "interval", seconds=5, args=[database, mailer])
     scheduler.add_job(process_evaluation_requests, "interval", [database, settings.scorecard_path], seconds=1)
+    scheduler.add_job(purge_expired_rows, "interval", hours=1, args=[database])
     return scheduler

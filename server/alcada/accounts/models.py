@@ -1,8 +1,9 @@
 from datetime import datetime
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from alcada.accounts.single_use_tokens import SingleUseToken
 from alcada.core.changes import SyncedModel, build_change_index
 from alcada.core.clock import get_current_time
 from alcada.core.i18n import Language
@@ -54,3 +55,17 @@ class Membership(SyncedModel):
     @property
     def email(self) -> str:
         return self.user.email
+
+
+class Invitation(SingleUseToken):
+    """Outlives its link, so that an admin sees that it expired and can resend it."""
+
+    __tablename__ = "invitations"
+    __table_args__ = (UniqueConstraint("org_id", "email"),)
+
+    org_id: Mapped[str] = mapped_column(ForeignKey("organizations.id"))
+    email: Mapped[str]
+    roles: Mapped[list[str]]
+    can_vote: Mapped[bool]
+
+    organization: Mapped[Organization] = relationship(lazy="joined", innerjoin=True)

@@ -5,10 +5,13 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from alcada.accounts.models import Membership, Organization, User
-from alcada.core.actor import Actor, Role
+from alcada.accounts.schemas import OrganizationUpdate
+from alcada.audit.service import record_event
+from alcada.core.actor import Actor, Role, require_role
 from alcada.core.changes import SyncState
 from alcada.core.i18n import Language
 from alcada.core.orm import generate_id
+from alcada.core.records import apply_changes, compute_changes
 
 DEFAULT_TIME_ZONE = "America/Sao_Paulo"
 
@@ -46,8 +49,25 @@ def create_organization(
     return organization
 
 
+def update_organization(db_session: Session, actor: Actor, payload: OrganizationUpdate) -> Organization:
+    require_role(actor, Role.ADMIN)
+    organization = db_session.get_one(Organization, actor.org_id)
+    if changes := compute_changes(organization, payload.model_dump()):
+        apply_changes(organization, changes)
+        record_event(db_session, actor, "organization.updated", organization.id, details=changes)
+    return organization
+
+
 def normalize_email(email: str) -> str:
     return email.strip().lower()
+
+
+def find_user(db_session: Session, email: str) -> User | None:
+    return db_session.scalar(select(User).where(User.email == normalize_email(email)))
+
+
+def find_membership(db_session: Session, email: str) -> Membership | None:
+    return db_session.scalar(select(Membership).join(User).where(User.email == normalize_email(email)))
 
 
 def create_user(db_session: Session, email: str, name: str, password_hash: str) -> User:

@@ -30,3 +30,10 @@ def record_event(
             details=to_jsonable_python(details or {}),
         )
     )
+
+
+def record_operator_event(
+    db_session: Session, org_id: str, action: str, record_id: str, details: Mapping[str, str]
+) -> None:
+    """Append an event for a command that the server's operator ran from a shell."""
+    db_session.add(AuditEvent(org_id=org_id, action=action, record_id=record_id, details=dict(details)))

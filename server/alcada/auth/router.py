@@ -1,12 +1,17 @@
 from fastapi import APIRouter
 
 from alcada.accounts.service import get_profile
+from alcada.auth.account_pages import router as account_pages_router
 from alcada.auth.dependencies import BearerToken, Reader
+from alcada.auth.oauth_router import authorization_router, token_router
 from alcada.auth.schemas import SessionProfile
 from alcada.auth.sessions import revoke_token
 from alcada.core.dependencies import AppDatabase, AppSettings
 
 router = APIRouter(prefix="/auth", tags=["auth"])
+router.include_router(authorization_router)
+router.include_router(token_router)
+router.include_router(account_pages_router)
 
 
 @router.post("/session")
