@@ -27,7 +27,8 @@ export function formatAmount(cents: number): string {
 
 /** Rounds to whole reais: "R$ 2.400.000". */
 export function formatWholeAmount(cents: number): string {
-  return addCurrencyPrefix(cents, formatNumber(Math.abs(cents) / CENTS_PER_REAL));
+  const reais = Math.round(Math.abs(cents) / CENTS_PER_REAL);
+  return addCurrencyPrefix(reais === 0 ? 0 : cents, formatNumber(reais));
 }
 
 /** "R$ 9,2 mi" in Portuguese and "R$ 9.2M" in English. */

@@ -35,7 +35,7 @@ export function Notice({ message, tone = 'info', icon = getToneIcon(tone), actio
           {message}
         </AppText>
         {action && (
-          <AppText variant="secondaryStrong" tone={tone}>
+          <AppText variant="secondaryStrong" tone={tone} numberOfLines={2}>
             {action.label}
           </AppText>
         )}

@@ -5,7 +5,6 @@ import { AppText } from '../primitives/AppText';
 import { Icon, type IconName } from '../primitives/Icon';
 
 const BANNER_HEIGHT = 32;
-const MAX_BANNER_FONT_SCALE = 1.4;
 
 interface SyncBannerProps {
   message: string;
@@ -29,13 +28,7 @@ export function SyncBanner({ message, tone, icon, onPress }: SyncBannerProps): R
       ]}
     >
       <Icon name={icon} size={14} tone={tone} />
-      <AppText
-        aria-live="polite"
-        variant="badge"
-        tone={tone}
-        maxFontSizeMultiplier={MAX_BANNER_FONT_SCALE}
-        style={styles.message}
-      >
+      <AppText aria-live="polite" variant="badge" tone={tone} style={styles.message}>
         {message}
       </AppText>
       <Icon name="chevron-right" size={14} tone={tone} />

@@ -6,6 +6,9 @@ import type { LabeledAction } from '../primitives/Button';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Touchable } from '../primitives/Touchable';
 
+// Fits the five product chips on one line of a card on a 390-point screen.
+const RADIO_HORIZONTAL_PADDING = 9;
+
 export interface Choice<Value> {
   value: Value;
   label: string;
@@ -41,7 +44,12 @@ export function Chip({
       style={styles.touchTarget}
     >
       <View
-        style={[styles.chip, isSelected && styles.selected, isDisabled && !isSelected && styles.disabled]}
+        style={[
+          styles.chip,
+          role === 'radio' && styles.radio,
+          isSelected && styles.selected,
+          isDisabled && !isSelected && styles.disabled,
+        ]}
       >
         {icon && <Icon name={icon} size={14} tone={tone} />}
         <AppText variant="secondaryStrong" tone={tone} style={styles.label}>
@@ -73,6 +81,7 @@ const createStyles = ({ colors, radius, sizes, spacing, tones }: Theme) =>
       borderColor: colors.divider,
       backgroundColor: colors.card,
     },
+    radio: { paddingHorizontal: RADIO_HORIZONTAL_PADDING },
     selected: { borderColor: tones.brand.color, backgroundColor: tones.brand.tint },
     disabled: { opacity: 0.45 },
     label: { flexShrink: 1 },

@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, options.length === 2 && styles.halfWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText variant="secondaryStrong" tone={isSelected ? 'default' : 'muted'} isCentered>
@@ -48,6 +48,7 @@ const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
       backgroundColor: colors.divider,
     },
     touchTarget: { flexGrow: 1, padding: SEGMENT_INSET },
+    halfWidth: { minWidth: '49%' },
     segment: {
       justifyContent: 'center',
       minHeight: sizes.touchTarget - 2 * SEGMENT_INSET,

@@ -2,7 +2,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme, useThemedStyles, type Theme } from '../../theme';
-import { MAX_FONT_SCALE } from '../primitives/AppText';
+import { useMaxFontScale } from '../primitives/fontScale';
 import { Icon, type IconName } from '../primitives/Icon';
 import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
 import { useFocusGroup } from './FocusGroup';
@@ -38,6 +38,7 @@ export function TextField({
   const { t } = useTranslation();
   const { colors, colorScheme, tones } = useTheme();
   const styles = useThemedStyles(createStyles);
+  const maxFontScale = useMaxFontScale('body');
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const focusNextInput = useFocusGroup(inputRef, !isDisabled);
@@ -66,7 +67,7 @@ export function TextField({
           accessibilityHint={error ?? hint}
           editable={!isDisabled}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textPlaceholder}
           cursorColor={tones.brand.color}
           {...(movesFocusOnReturn && returnKeyProps)}

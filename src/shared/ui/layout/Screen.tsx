@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme, useThemedStyles, type Theme } from '../../theme';
+import { LimitedFontScale } from '../primitives/fontScale';
 import { Backdrop } from './Backdrop';
 
 /** The node that every `Screen` shows above its top bar. */
@@ -64,8 +65,10 @@ export function Screen({
       ]}
     >
       <Backdrop hasBottomWaves={hasBottomWaves} />
-      {!hidesBanner && banner}
-      {topBar}
+      <LimitedFontScale>
+        {!hidesBanner && banner}
+        {topBar}
+      </LimitedFontScale>
       <View style={styles.body}>
         <ScreenLayoutContext value={layout}>{children}</ScreenLayoutContext>
         {floatingButton && (
@@ -77,7 +80,7 @@ export function Screen({
           offset={{ opened: insets.bottom }}
           onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
         >
-          {footer}
+          <LimitedFontScale>{footer}</LimitedFontScale>
         </KeyboardStickyView>
       )}
     </View>

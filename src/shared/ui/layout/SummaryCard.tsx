@@ -12,6 +12,8 @@ import { Touchable } from '../primitives/Touchable';
 
 // The largest scale at which R$ 1.000.000.000,00 fits on one line of a 320-point screen.
 const MAX_FIGURE_FONT_SCALE = 1.2;
+// Keeps a label smaller than its figure.
+const MAX_LABEL_FONT_SCALE = 1.5;
 
 export interface SummaryFigure {
   label: string;
@@ -51,14 +53,14 @@ export function SummaryCard({
         style={styles.headline}
       >
         <View style={styles.labelRow}>
-          <AppText variant="secondary" style={styles.mutedText}>
+          <AppText variant="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.mutedText}>
             {label}
           </AppText>
           {badge && <Badge tone="accent" {...badge} />}
         </View>
         <FittedText style={styles.value}>{value}</FittedText>
         {!!caption && (
-          <AppText variant="secondary" style={styles.mutedText}>
+          <AppText variant="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.mutedText}>
             {caption}
           </AppText>
         )}
@@ -82,7 +84,7 @@ function FigureCard({ figures }: { figures: SummaryFigure[] }): ReactNode {
       <View style={styles.figureRow}>
         {figures.map(({ label, value, tone }) => (
           <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-            <AppText variant="secondary" tone="muted">
+            <AppText variant="secondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} tone="muted">
               {label}
             </AppText>
             <AppText variant="heading" tone={tone} maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>

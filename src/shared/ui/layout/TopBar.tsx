@@ -6,8 +6,8 @@ import { useThemedStyles, type Theme } from '../../theme';
 import { AppText } from '../primitives/AppText';
 import { IconButton } from '../primitives/IconButton';
 
-// The bar does not scroll, so at full scale it would leave little room for content on a small phone.
-const MAX_BAR_FONT_SCALE = 1.4;
+// The largest scale at which a one-word title fits beside a button on a 320-point screen.
+const MAX_LARGE_TITLE_FONT_SCALE = 1.15;
 
 interface TopBarProps {
   title: string;
@@ -29,21 +29,11 @@ export function TopBar({ title, subtitle, variant = 'back', actions }: TopBarPro
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
+        <AppText role="heading" variant="heading" numberOfLines={2}>
           {title}
         </AppText>
         {!!subtitle && (
-          <AppText
-            variant="secondary"
-            tone="muted"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <AppText variant="secondary" tone="muted" numberOfLines={2}>
             {subtitle}
           </AppText>
         )}
@@ -67,16 +57,11 @@ export function LargeTopBar({ title, eyebrow, actions }: LargeTopBarProps): Reac
     <View style={styles.bar}>
       <View style={styles.titles}>
         {!!eyebrow && (
-          <AppText
-            variant="secondary"
-            tone="muted"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-          >
+          <AppText variant="secondary" tone="muted" numberOfLines={1}>
             {eyebrow}
           </AppText>
         )}
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_LARGE_TITLE_FONT_SCALE}>
           {title}
         </AppText>
       </View>

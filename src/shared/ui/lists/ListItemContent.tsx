@@ -5,8 +5,9 @@ import { AppText, type TextTone } from '../primitives/AppText';
 import { IconCircle } from '../primitives/Circles';
 import { Icon, type IconName } from '../primitives/Icon';
 
-// Below this window width, divided by the font scale, `trailing` would crowd out the title.
+// Window widths, divided by the font scale, below which `trailing` and `icon` leave the title too narrow.
 const MIN_INLINE_TRAILING_WIDTH = 340;
+const MIN_ICON_WIDTH = 200;
 
 export interface ListItemContentProps {
   title: string;
@@ -35,11 +36,12 @@ export function ListItemContent({
   const styles = useThemedStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
   const isTrailingInline = width / fontScale >= MIN_INLINE_TRAILING_WIDTH;
+  const hasIconSpace = width / fontScale >= MIN_ICON_WIDTH;
   const trailingNode = typeof trailing === 'string' ? <AppText tone="muted">{trailing}</AppText> : trailing;
 
   return (
     <>
-      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+      {icon && hasIconSpace ? <IconCircle icon={icon} tone={iconTone} /> : leading}
       <View style={styles.texts}>
         <AppText variant="bodyStrong" tone={titleTone} numberOfLines={3}>
           {title}

@@ -47,6 +47,8 @@ export function BottomSheet({ isDirty, onClose, onDismiss, ...panelProps }: Bott
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + spacing.xl }]}
         >
+          {/* The panel precedes the backdrop so that it receives the initial focus. */}
+          <SheetPanel {...panelProps} onClose={requestClose} />
           <Pressable
             testID="sheet-backdrop"
             aria-hidden
@@ -54,7 +56,6 @@ export function BottomSheet({ isDirty, onClose, onDismiss, ...panelProps }: Bott
             onPress={requestClose}
             style={StyleSheet.absoluteFill}
           />
-          <SheetPanel {...panelProps} onClose={requestClose} />
         </KeyboardAvoidingView>
         {isVisible && <ToastHost position="top" />}
       </GestureHandlerRootView>

@@ -49,6 +49,11 @@ export function SheetRows({ children }: { children: ReactNode }): ReactNode {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+    content: {
+      gap: spacing.md,
+      paddingHorizontal: spacing.gutter,
+      paddingTop: spacing.xs,
+      paddingBottom: spacing.lg,
+    },
     rows: { marginHorizontal: -spacing.gutter },
   });

@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme, useThemedStyles, type Theme } from '../../theme';
 import { AppText } from '../primitives/AppText';
+import { LimitedFontScale } from '../primitives/fontScale';
 import { IconButton } from '../primitives/IconButton';
 import { SheetBody } from './SheetBody';
 
@@ -25,13 +26,11 @@ export interface SheetPanelProps {
 
 export function SheetPanel({
   isVisible,
-  title,
-  subtitle,
   onClose,
   footer,
   children,
+  ...headerProps
 }: SheetPanelProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { slideStyle, dragGesture } = useSlideAnimation(isVisible, onClose);
@@ -44,24 +43,42 @@ export function SheetPanel({
       <GestureDetector gesture={dragGesture}>
         <View collapsable={false}>
           <View style={styles.handle} />
-          <View style={styles.header}>
-            <View style={styles.titles}>
-              <AppText role="heading" variant="heading" numberOfLines={2}>
-                {title}
-              </AppText>
-              {!!subtitle && (
-                <AppText variant="secondary" tone="muted" numberOfLines={2}>
-                  {subtitle}
-                </AppText>
-              )}
-            </View>
-            <IconButton variant="plain" tone="muted" icon="x" label={t('close')} onPress={onClose} />
-          </View>
+          <LimitedFontScale>
+            <SheetHeader {...headerProps} onClose={onClose} />
+          </LimitedFontScale>
         </View>
       </GestureDetector>
       <SheetBody>{children}</SheetBody>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <LimitedFontScale>{footer}</LimitedFontScale>
+        </View>
+      )}
     </Animated.View>
+  );
+}
+
+function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+}: Pick<SheetPanelProps, 'title' | 'subtitle' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <AppText role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="secondary" tone="muted" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      <IconButton variant="plain" tone="muted" icon="x" label={t('close')} onPress={onClose} />
+    </View>
   );
 }
 
@@ -98,6 +115,7 @@ function useSlideAnimation(isVisible: boolean, onClose: () => void) {
 const createStyles = ({ colors, radius, sizes, spacing }: Theme) =>
   StyleSheet.create({
     panel: {
+      zIndex: 1,
       flexShrink: 1,
       borderTopLeftRadius: radius.card,
       borderTopRightRadius: radius.card,

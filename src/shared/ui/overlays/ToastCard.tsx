@@ -4,6 +4,7 @@ import { ThemeProvider, useThemedStyles, type Theme, type Tone } from '../../the
 import { getToneIcon } from '../feedback/toneIcons';
 import { AppText } from '../primitives/AppText';
 import { Button, type LabeledAction } from '../primitives/Button';
+import { LimitedFontScale } from '../primitives/fontScale';
 import { Icon } from '../primitives/Icon';
 
 export interface ToastContent {
@@ -28,13 +29,15 @@ export function ToastCard({
   // The surface is dark in both color schemes, so that it stands out from the cards below it.
   return (
     <ThemeProvider colorScheme="dark">
-      <View style={styles.card}>
-        <Icon name={getToneIcon(tone)} tone={tone} />
-        <AppText role="alert" variant="secondaryStrong" style={styles.message}>
-          {message}
-        </AppText>
-        {action && <Button variant="text" isCompact label={action.label} onPress={runAction} />}
-      </View>
+      <LimitedFontScale>
+        <View style={styles.card}>
+          <Icon name={getToneIcon(tone)} tone={tone} />
+          <AppText role="alert" variant="secondaryStrong" style={styles.message}>
+            {message}
+          </AppText>
+          {action && <Button variant="text" isCompact label={action.label} onPress={runAction} />}
+        </View>
+      </LimitedFontScale>
     </ThemeProvider>
   );
 }

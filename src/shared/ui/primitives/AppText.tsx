@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme, type TextVariant, type Theme, type Tone } from '../../theme';
+import { useMaxFontScale } from './fontScale';
 
 export type TextTone = Tone | 'default' | 'muted';
-
-export const MAX_FONT_SCALE = 2;
-// Titles are already large, and scale less so that a single word still fits on a line.
-const MAX_TITLE_FONT_SCALE = 1.3;
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -25,9 +22,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactNode {
   const theme = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         theme.typography[variant],
@@ -38,10 +36,6 @@ export function AppText({
       ]}
     />
   );
-}
-
-export function getMaxFontScale(variant: TextVariant): number {
-  return variant === 'display' || variant === 'title' ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE;
 }
 
 export function getTextColor({ colors, tones }: Theme, tone: TextTone): string {

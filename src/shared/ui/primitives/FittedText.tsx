@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../theme';
-import { AppText, getMaxFontScale, type AppTextProps } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
+import { useMaxFontScale } from './fontScale';
 
 // Approximate advance widths in Inter Bold.
 const DIGIT_WIDTH_EM = 0.67;
@@ -19,9 +20,10 @@ interface FittedTextProps extends AppTextProps {
 export function FittedText({ variant = 'title', style, children, ...textProps }: FittedTextProps): ReactNode {
   const { typography } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const maxFontScale = useMaxFontScale(variant);
   const [availableWidth, setAvailableWidth] = useState(0);
 
-  const scale = Math.min(fontScale, getMaxFontScale(variant));
+  const scale = Math.min(fontScale, maxFontScale);
   const preferredSize = typography[variant].fontSize * scale;
   const fittingSize = availableWidth > 0 ? availableWidth / estimateWidthEm(children) : preferredSize;
   const fontSize = Math.max(typography.badge.fontSize, Math.floor(Math.min(preferredSize, fittingSize)));

@@ -27,13 +27,14 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       style={[
-        style,
         {
-          opacity: isPressed ? PRESSED_OPACITY : 1,
+          opacity: 1,
           transform: [{ scale: isPressed && !isMotionReduced ? motion.pressScale : 1 }],
           transitionProperty: ['opacity', 'transform'],
           transitionDuration: motion.pressDurationMs,
         },
+        style,
+        isPressed && { opacity: PRESSED_OPACITY },
       ]}
     />
   );
