@@ -7,6 +7,9 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('./FakeModal'));
 
+// The app loads its fonts before it renders. An icon without its font would load it and update later.
+jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
+
 // Jest has no layout, and FlashList renders no row until it measures a viewport.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
