@@ -77,11 +77,15 @@ def build_invitation(org_id: str, payload: InvitationCreate) -> Invitation:
 
 
 def send_invitation(db_session: Session, settings: Settings, invitation: Invitation) -> str:
-    """Store `invitation` with a new token, queue its mail and return its URL."""
+    url = create_invitation_link(db_session, settings, invitation)
+    queue_link_mail(db_session, "invitation", invitation.organization, invitation.email, url)
+    return url
+
+
+def create_invitation_link(db_session: Session, settings: Settings, invitation: Invitation) -> str:
+    """Store `invitation` with a new token, and return its URL."""
     check_email_is_available(db_session, invitation.email)
     token = invitation.generate_token(INVITATION_LIFETIME)
     db_session.add(invitation)
     db_session.flush()
-    url = f"{settings.public_url}/auth/invitation?token={token}"
-    queue_link_mail(db_session, "invitation", invitation.organization, invitation.email, url)
-    return url
+    return f"{settings.public_url}/auth/invitation?token={token}"

@@ -41,14 +41,17 @@ def send_member_reset_link(db_session: Session, actor: Actor, settings: Settings
 
 
 def send_reset_link(db_session: Session, settings: Settings, member: Membership) -> str:
-    """Store a new link, queue its mail and return its URL."""
-    password_reset = PasswordReset(user_id=member.id)
-    token = password_reset.generate_token(RESET_LINK_LIFETIME)
-    db_session.add(password_reset)
-    url = f"{settings.public_url}/auth/reset-password?token={token}"
+    url = create_reset_link(db_session, settings, member)
     organization = db_session.get_one(Organization, member.org_id)
     queue_link_mail(db_session, "password_reset", organization, member.email, url)
     return url
+
+
+def create_reset_link(db_session: Session, settings: Settings, member: Membership) -> str:
+    password_reset = PasswordReset(user_id=member.id)
+    token = password_reset.generate_token(RESET_LINK_LIFETIME)
+    db_session.add(password_reset)
+    return f"{settings.public_url}/auth/reset-password?token={token}"
 
 
 def get_member_by_reset_token(db_session: Session, token: str) -> Membership:

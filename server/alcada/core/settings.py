@@ -7,7 +7,9 @@ APP_REDIRECT_URI = "alcada://auth/callback"
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="ALCADA_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="ALCADA_", env_ignore_empty=True, extra="ignore", hide_input_in_errors=True
+    )
 
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https://[^/\s]+$")

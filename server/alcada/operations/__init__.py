@@ -1,0 +1,1 @@
+"""What the operator of a server does from a shell."""
