@@ -1,3 +1,6 @@
+// Makes `Animated` finish at once. Its frames would otherwise update a toast outside `act`.
+// `Animated` reads the flag when it loads, so this precedes the import of Reanimated.
+require('react-native').Platform.constants.isDisableAnimations = true;
 require('react-native-reanimated').setUpTests();
 
 jest.mock(

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +30,10 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
   const isMotionReduced = useReducedMotion();
   const visibleToast = useRef<ToastShowParams>(undefined);
 
+  // The library restarts its animation whenever the identity of `animationConfig` changes.
+  const duration = isMotionReduced ? 0 : motion.durationMs;
+  const animationConfig = useMemo(() => ({ type: 'timing', duration }) as const, [duration]);
+
   // A toast that is visible when its modal closes moves to the host underneath.
   useEffect(
     () => () => {
@@ -48,7 +52,7 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
       topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
       keyboardOffset={KEYBOARD_OFFSET}
-      animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : motion.durationMs }}
+      animationConfig={animationConfig}
       onShow={(toast) => {
         visibleToast.current = toast;
       }}
