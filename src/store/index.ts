@@ -1,0 +1,15 @@
+export { draftChanged, draftRemoved, draftsCleared, flushDrafts, selectDraft } from './draftsSlice';
+export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
+export { loadStore } from './loadStore';
+export * from './outbox/entry';
+export * from './outbox/ordering';
+export { outboxActions } from './outbox/outboxSlice';
+export { preferencesChanged, type Preferences } from './preferencesSlice';
+export type { CollectionName, RecordOf, ServerRecord } from './records/recordsState';
+export * from './selectors/records';
+export * from './selectors/session';
+export * from './selectors/sync';
+export { profileChanged, sessionEnded, sessionStarted, type SessionEndReason } from './sessionSlice';
+export { connectivityChanged, pullSettled, uploadProgressed } from './syncStatusSlice';
+export type { AppStore, AppThunk, RootState } from './types';
+export { useFileSource } from './useFileSource';
