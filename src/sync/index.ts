@@ -1,0 +1,6 @@
+export { FirstSyncGate } from './FirstSyncGate';
+export { discardEntry, moveEntriesToLead, saveChanges } from './outboxWrites';
+export { signOut, startSession } from './session';
+export { startSyncTriggers } from './startSyncTriggers';
+export { forceSync, retryEntry, sendOnlineWrite, syncRecords } from './synchronize';
+export { useForceSync } from './useForceSync';
