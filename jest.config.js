@@ -19,6 +19,11 @@ const commonConfig = {
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
+  // The React Native builds of these packages need globals that Node lacks.
+  moduleNameMapper: {
+    '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+    '^ws$': '<rootDir>/node_modules/ws/index.js',
+  },
   roots: ['<rootDir>/src', '<rootDir>/tests'],
 };
 
@@ -34,8 +39,6 @@ module.exports = {
       displayName: 'acceptance',
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/tests/acceptance/**/*.test.{ts,tsx}'],
-      // The React Native build of axios needs XMLHttpRequest, which Node lacks.
-      moduleNameMapper: { '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs' },
     },
     { displayName: 'build', roots: ['<rootDir>/tests/build'] },
   ],

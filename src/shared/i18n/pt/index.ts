@@ -1,4 +1,5 @@
 import { agendaItem } from './agendaItem';
+import { app } from './app';
 import { auth } from './auth';
 import { committees } from './committees';
 import { common } from './common';
@@ -19,6 +20,7 @@ import { visits } from './visits';
 
 export const pt = {
   agendaItem,
+  app,
   auth,
   committees,
   common,

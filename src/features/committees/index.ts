@@ -1,0 +1,1 @@
+export { CommitteesScreen } from './screens/CommitteesScreen';

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LargeTopBar, Screen } from '../../../shared/ui';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation('app');
+  return <Screen topBar={<LargeTopBar title={t('tabs.Today')} />}>{null}</Screen>;
+}

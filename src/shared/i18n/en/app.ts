@@ -1,0 +1,5 @@
+export const app = {
+  name: 'Alçada',
+  startupFailed: 'Alçada could not start',
+  tabs: { Today: 'Today', Funnel: 'Funnel', Committees: 'Committees', Settings: 'Settings' },
+};

@@ -1,0 +1,37 @@
+import { configure, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { App } from '../../../src/app/App';
+import type { FakeDeviceServices } from '../../support/device';
+import { startDevServer, type DevServer } from '../../support/server/devServer';
+import { createConnectedDevice } from './connectedDevice';
+
+configure({ asyncUtilTimeout: 30_000 });
+
+/** Each test file that imports this module has its own newly seeded server. */
+export let server: DevServer;
+
+beforeAll(async () => {
+  server = await startDevServer();
+});
+
+afterAll(() => server.stop());
+
+/** Starts the app as the user would, on a device that may hold the data of an earlier run. */
+export async function launchApp(services: FakeDeviceServices): Promise<void> {
+  await renderAsync(<App services={services} serverUrl={server.url} />);
+}
+
+export async function pressControl(
+  role: 'button' | 'tab' | 'radio' | 'checkbox',
+  name: string | RegExp,
+): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+/** Launches the app on a new device and waits for the tabs. */
+export async function signInAs(username: string): Promise<FakeDeviceServices> {
+  const services = createConnectedDevice(server, username);
+  await launchApp(services);
+  await pressControl('button', 'Sign in with your organization');
+  await screen.findByRole('tab', { name: 'Today' });
+  return services;
+}
