@@ -22,6 +22,7 @@ from alcada.mail.smtp import SmtpSettings
 from alcada.operations.accounts import create_recovery_link, provision_organization
 from alcada.operations.backup import create_backup, restore_backup
 from alcada.operations.server import ListenerSettings, run_server
+from alcada.spreadsheets.command import run_import_leads_command
 
 cli = typer.Typer(
     help="Run an Alçada server. Settings come from ALCADA_* environment variables or a .env file.",
@@ -94,3 +95,6 @@ def run_restore_command(backup_directory: Path) -> None:
     settings = load_settings(Settings)
     restore_backup(settings, backup_directory)
     typer.echo(f"Restored the backup to {settings.data_directory}.")
+
+
+cli.command("import-leads")(run_import_leads_command)

@@ -3,6 +3,7 @@ from fastapi import FastAPI
 from alcada.auth.router import router as auth_router
 from alcada.committees.agenda_router import router as agenda_router
 from alcada.committees.router import router as committees_router
+from alcada.console.router import router as console_router
 from alcada.core.error_handlers import ErrorBody
 from alcada.documents.router import router as documents_router
 from alcada.leads.router import router as leads_router
@@ -24,6 +25,7 @@ ROUTERS = (
     documents_router,
     media_router,
     auth_router,
+    console_router,
 )
 
 

@@ -16,8 +16,9 @@ INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\x7f\u200b\u200e\u200f\u202a-
 # Exports write ="0123" or '0123 to stop Excel from dropping leading zeros.
 TEXT_GUARD_CHARACTERS = "=\"'"
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/[AD]|(REF|VALUE|VALOR|DIV/0|NUM|NÚM)!|(NAME|NOME)\?)")
-# Scientific notation, or the zeros that it leaves when the cell is formatted as a number again.
-ROUNDED_NUMBER_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+?[0-9]{1,3}|[0-9]{6,8}0{6}")
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+[0-9]{1,3}")
+# What scientific notation leaves when the cell is formatted as a number again.
+ROUNDED_DOCUMENT_NUMBER_PATTERN = re.compile(r"[0-9]{6,8}0{6}")
 WHOLE_NUMBER_PATTERN = re.compile(r"(?P<digits>[0-9]+)(\.0|,00?)?")
 PLACEHOLDERS = {"-", "–", "—", "n/a", "n/d"}
 
@@ -48,7 +49,7 @@ def restore_leading_zeros(digits: str) -> str:
 
 def parse_document_cell(text: str) -> str:
     text = text.strip(TEXT_GUARD_CHARACTERS)
-    if ROUNDED_NUMBER_PATTERN.fullmatch(text):
+    if ROUNDED_DOCUMENT_NUMBER_PATTERN.fullmatch(text):
         raise SpreadsheetError("rounded_number")
     if match := WHOLE_NUMBER_PATTERN.fullmatch(text):
         text = restore_leading_zeros(match["digits"])
@@ -92,4 +93,8 @@ CELL_PARSERS: dict[str, Callable[[str], object]] = {
 def parse_cell(field_name: str, text: str) -> object:
     if FORMULA_ERROR_PATTERN.fullmatch(text):
         raise SpreadsheetError("formula_error")
-    return CELL_PARSERS.get(field_name, str)(text)
+    if field_name not in CELL_PARSERS:
+        return text
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        raise SpreadsheetError("rounded_number")
+    return CELL_PARSERS[field_name](text)

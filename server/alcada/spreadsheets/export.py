@@ -13,6 +13,7 @@ from openpyxl.worksheet.worksheet import Worksheet
 from sqlalchemy.orm import Session
 
 from alcada.accounts.models import Organization, User
+from alcada.audit.service import record_event
 from alcada.core.actor import Actor, Role, require_role
 from alcada.core.i18n import Language
 from alcada.leads.document_number import format_document_number
@@ -22,7 +23,6 @@ from alcada.spreadsheets.header import COLUMN_TITLES
 from alcada.spreadsheets.labels import get_labels
 from alcada.spreadsheets.sheet import MAX_FILLED_ROW_COUNT
 
-XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 TEMPLATE_FIELDS = tuple(COLUMN_TITLES)
 EXPORT_FIELDS = (*TEMPLATE_FIELDS, "owner", "created_at")
 TEXT_FORMAT = "@"
@@ -119,3 +119,8 @@ def export_leads(db_session: Session, actor: Actor, language: Language) -> bytes
         for lead, owner_name in db_session.execute(statement)
     )
     return build_workbook(EXPORT_FIELDS, rows, language)
+
+
+def record_export(db_session: Session, actor: Actor) -> None:
+    """Separate from `export_leads`, which is too slow to hold the write connection."""
+    record_event(db_session, actor, "organization.leads_exported", actor.org_id)

@@ -50,6 +50,7 @@ def test_cell_is_parsed(field_name, text, expected):
         ("requested_amount", "1.23.456", "invalid_amount"),
         ("requested_amount", "2 milhões", "invalid_amount"),
         ("requested_amount", "US$ 10.00", "invalid_amount"),
+        ("requested_amount", "2,4E+06", "rounded_number"),
         ("requested_amount", "0,00", "amount_out_of_range"),
         ("requested_amount", "-R$ 5,00", "amount_out_of_range"),
         ("requested_amount", "1.000.000.000,01", "amount_out_of_range"),

@@ -1,0 +1,26 @@
+<div class="table-scroller" role="region" aria-labelledby="statements-title" tabindex="0">
+  <table>
+    <thead>
+      <tr>
+        <th scope="col">{{ t("fields.fiscal_year") }}</th>
+        {% for statement in item.statements | reverse %}<th scope="col">{{ statement.fiscal_year }}</th>{% endfor %}
+      </tr>
+    </thead>
+    <tbody>
+      {% for name in figure_names %}
+      <tr>
+        <th scope="row">{{ t("fields." ~ name) }}</th>
+        {% for statement in item.statements | reverse %}<td>{{ formatter.format_amount(statement[name]) }}</td>{% endfor %}
+      </tr>
+      {% endfor %}
+    </tbody>
+    <tbody class="ratios">
+      {% for name in item.ratios | map(attribute="name") | unique %}
+      <tr>
+        <th scope="row">{{ name }}</th>
+        {% for ratio in item.ratios | reverse if ratio.name == name %}<td>{{ formatter.format_ratio(ratio) }}</td>{% endfor %}
+      </tr>
+      {% endfor %}
+    </tbody>
+  </table>
+</div>
