@@ -10,6 +10,7 @@ from alcada.core.actor import Role
 from alcada.core.i18n import Language
 from alcada.core.migration import migrate_database
 from alcada.core.settings import Settings
+from dev.certificates import ensure_certificates
 from tests.support.clients import BASE_URL, create_member_client
 from tests.support.leads import create_lead
 from tests.support.mail import FakeMailer
@@ -23,6 +24,11 @@ def migrated_database_path(tmp_path_factory):
     database_path = tmp_path_factory.mktemp("template") / "alcada.sqlite3"
     migrate_database(database_path)
     return database_path
+
+
+@pytest.fixture(scope="session")
+def certificate_paths(tmp_path_factory):
+    return ensure_certificates(tmp_path_factory.mktemp("certificates"), ["127.0.0.1"])
 
 
 @pytest.fixture

@@ -30,7 +30,7 @@ def send_queued_mail(database: Database, mailer: Mailer | None) -> None:
         try:
             if mailer is not None:
                 mailer.send_message(message_from_bytes(mail.message_bytes, policy=MESSAGE_POLICY))
-        # Whatever the failure, the mail must move back, or it would block those behind it.
+        # Whatever the failure, the mail must be rescheduled, or it would block the queue.
         except Exception:
             logger.exception("Delivery failed: mail_id=%d, attempt=%d", mail.id, mail.attempt_count + 1)
             schedule_retry(database, mail.id)

@@ -3,6 +3,7 @@ import ssl
 from typing import Self
 
 import uvicorn
+from fastapi import FastAPI
 from pydantic import Field, FilePath, IPvAnyNetwork, model_validator
 from pydantic_settings import BaseSettings
 
@@ -42,8 +43,15 @@ class ListenerSettings(BaseSettings):
 
 def run_server(settings: Settings, listener: ListenerSettings, smtp: SmtpSettings) -> None:
     configure_logging()
+    app = create_app(settings, SmtpMailer(smtp) if smtp.host else None)
+    config = build_server_config(app, listener)
+    logger.info("Starting: host=%s, port=%d, mail_enabled=%s", listener.host, listener.port, bool(smtp.host))
+    uvicorn.Server(config).run()
+
+
+def build_server_config(app: FastAPI, listener: ListenerSettings) -> uvicorn.Config:
     config = uvicorn.Config(
-        AccessLogMiddleware(create_app(settings, SmtpMailer(smtp) if smtp.host else None)),
+        AccessLogMiddleware(app),
         host=listener.host,
         port=listener.port,
         ssl_certfile=listener.tls_certificate_file,
@@ -61,6 +69,4 @@ def run_server(settings: Settings, listener: ListenerSettings, smtp: SmtpSetting
         raise CommandError(
             f"Cannot load ALCADA_TLS_CERTIFICATE_FILE and ALCADA_TLS_KEY_FILE: {error}"
         ) from error
-
-    logger.info("Starting: host=%s, port=%d, mail_enabled=%s", listener.host, listener.port, bool(smtp.host))
-    uvicorn.Server(config).run()
+    return config

@@ -1,5 +1,3 @@
-from contextlib import contextmanager
-
 import pytest
 from fastapi import WebSocketDisconnect
 
@@ -7,16 +5,7 @@ from alcada.accounts.models import Membership
 from alcada.sync import event_socket
 from tests.support.clients import update_row
 from tests.support.leads import create_lead
-
-EVENTS_URL = "wss://testserver/events"
-
-
-@contextmanager
-def open_event_socket(client):
-    with client.websocket_connect(EVENTS_URL) as socket:
-        socket.send_json({"token": client.token})
-        assert socket.receive_json() == {"type": "ready"}
-        yield socket
+from tests.support.sockets import EVENTS_URL, open_event_socket
 
 
 def test_commit_notifies_the_organization(agent_client, voter_client):

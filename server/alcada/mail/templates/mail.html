@@ -20,16 +20,12 @@
           {% for paragraph in content.paragraphs %}
           <p style="margin: 12px 0 0; white-space: pre-line">{{ paragraph }}</p>
           {% endfor %}
-          {% if content.rows %}
-          <table width="100%" cellspacing="0" cellpadding="0" style="margin-top: 16px; table-layout: fixed; font: inherit">
-            {% for label, value in content.rows %}
-            <tr valign="top">
-              <th scope="row" align="left" style="padding: 12px 12px 12px 0; border-top: 1px solid #e9ebed; color: #495872; font-weight: 400">{{ label }}</th>
-              <td align="right" style="padding: 12px 0; border-top: 1px solid #e9ebed; font-weight: 600; white-space: pre-line">{{ value }}</td>
-            </tr>
-            {% endfor %}
-          </table>
-          {% endif %}
+          {% for label, value in content.rows %}
+          <div style="margin-top: 12px; padding-top: 12px; border-top: 1px solid #e9ebed">
+            <div style="color: #495872">{{ label }}</div>
+            <div style="font-weight: 600; white-space: pre-line">{{ value }}</div>
+          </div>
+          {% endfor %}
           {% if content.action %}
           <a href="{{ content.action.url }}"
             style="display: inline-block; margin-top: 24px; padding: 15px 24px; border-radius: 16px; background: #0b6e58; color: #ffffff; font-weight: 600; text-decoration: none">{{ content.action.label }}</a>
