@@ -43,6 +43,7 @@ export const common = {
     message: 'It was deleted, or you no longer have access to it.',
     goBack: 'Go back',
   },
+  syncStates: { local: 'Local', uploading: 'Uploading', synced: 'Synced', failed: 'Failed' },
   unsavedChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

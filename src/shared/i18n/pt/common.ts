@@ -48,6 +48,7 @@ export const common: typeof english = {
     message: 'O registro foi excluído ou você não tem mais acesso a ele.',
     goBack: 'Voltar à tela anterior',
   },
+  syncStates: { local: 'No celular', uploading: 'Enviando', synced: 'Sincronizado', failed: 'Falhou' },
   unsavedChanges: {
     title: 'Descartar as alterações?',
     message: 'O que você preencheu aqui ainda não foi salvo.',
