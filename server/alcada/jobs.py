@@ -2,6 +2,8 @@ from apscheduler.schedulers.background import BackgroundScheduler
 
 from alcada.auth.purge import purge_expired_rows
 from alcada.committees.evaluations import process_evaluation_requests
+from alcada.committees.notices import queue_due_agendas
+from alcada.committees.publication import publish_closed_meetings
 from alcada.core.database import Database
 from alcada.core.settings import Settings
 from alcada.mail.mailer import Mailer
@@ -16,4 +18,6 @@ def create_scheduler(database: Database, settings: Settings, mailer: Mailer | No
     scheduler.add_job(send_queued_mail, "interval", seconds=5, args=[database, mailer])
     scheduler.add_job(process_evaluation_requests, "interval", [database, settings.scorecard_path], seconds=1)
     scheduler.add_job(purge_expired_rows, "interval", hours=1, args=[database])
+    scheduler.add_job(publish_closed_meetings, "interval", [database, settings], seconds=1)
+    scheduler.add_job(queue_due_agendas, "interval", [database], minutes=1)
     return scheduler

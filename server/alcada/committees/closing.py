@@ -7,6 +7,7 @@ from alcada.committees.agenda import carry_over_item
 from alcada.committees.agenda_schemas import DecisionInput
 from alcada.committees.attendance import compute_quorum
 from alcada.committees.decisions import record_decision
+from alcada.committees.frozen_minutes import freeze_minutes
 from alcada.committees.lead_effects import restore_lead, unlock_lead
 from alcada.committees.models import AgendaItem, AgendaItemStatus, CommitteeStatus
 from alcada.committees.queries import (
@@ -17,7 +18,6 @@ from alcada.committees.queries import (
     read_committee,
 )
 from alcada.committees.schemas import CommitteeClose, CommitteeRecord
-from alcada.committees.snapshot import freeze_minutes
 from alcada.committees.status_checks import check_committee_is_in_session
 from alcada.core.actor import Actor, Role, require_role
 from alcada.core.clock import get_current_time

@@ -9,7 +9,7 @@ from alcada.committees.audit import record_item_event
 from alcada.committees.errors import AgendaItemNotDecidedError
 from alcada.committees.evaluations import freeze_evaluation
 from alcada.committees.lead_effects import apply_decision_to_lead, move_lead_to_committee
-from alcada.committees.local_time import get_start_of_today
+from alcada.committees.localizer import load_localizer
 from alcada.committees.models import AgendaItem, AgendaItemStatus
 from alcada.committees.queries import get_agenda_item, read_agenda_item
 from alcada.committees.records import count_votes
@@ -31,7 +31,7 @@ def decide_agenda_item(
     check_committee_is_in_session(agenda_item.committee)
     check_item_is_open(agenda_item)
     quorum = compute_quorum(db_session, agenda_item.committee)
-    current_date = get_start_of_today(db_session, actor.org_id).date()
+    current_date = load_localizer(db_session, actor.org_id).get_start_of_today().date()
     validate_decision(payload, count_votes(agenda_item), quorum, current_date)
     record_decision(db_session, actor, agenda_item, payload, quorum)
     return read_agenda_item(db_session, actor, agenda_item.id)

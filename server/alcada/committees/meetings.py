@@ -6,6 +6,7 @@ from alcada.audit.service import record_event
 from alcada.committees.attendance import check_attendance
 from alcada.committees.errors import CommitteeHasOpenItemsError
 from alcada.committees.models import AgendaItemStatus, Committee, CommitteeStatus
+from alcada.committees.notices import queue_cancellation_notice, queue_rescheduling_notice
 from alcada.committees.queries import get_committee, list_agenda_items, read_committee
 from alcada.committees.records import build_committee_record
 from alcada.committees.schemas import CommitteeCreate, CommitteeRecord, CommitteeUpdate
@@ -46,12 +47,14 @@ def update_committee(
         check_attendance(db_session, committee, payload.attendee_ids)
     if "scheduled_at" in changes:
         check_committee_is_scheduled(committee)
-    if "minutes" in changes:
-        committee.minutes_saved_at = get_current_time()
 
     apply_changes(committee, changes)
     committee.version += 1
     committee.field_versions = committee.field_versions | dict.fromkeys(changes, committee.version)
+    if "minutes" in changes:
+        committee.minutes_saved_at = get_current_time()
+    if "scheduled_at" in changes:
+        queue_rescheduling_notice(db_session, committee, previous_time=changes["scheduled_at"]["old"])
     record_event(db_session, actor, "committee.updated", committee.id, details=summarize_changes(changes))
     return read_committee(db_session, actor, committee.id)
 
@@ -77,6 +80,7 @@ def cancel_committee(db_session: Session, actor: Actor, committee_id: str) -> Co
     committee.status = CommitteeStatus.CLOSED
     committee.cancelled_at = get_current_time()
     committee.version += 1
+    queue_cancellation_notice(db_session, committee)
     record_event(db_session, actor, "committee.cancelled", committee.id)
     return read_committee(db_session, actor, committee.id)
 

@@ -3,8 +3,9 @@ from collections.abc import Sequence
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
+from alcada.accounts.models import Membership
 from alcada.committees.agenda_schemas import AgendaItemRecord
-from alcada.committees.local_time import get_start_of_today
+from alcada.committees.localizer import load_localizer
 from alcada.committees.models import (
     AgendaItem,
     AgendaItemStatus,
@@ -54,13 +55,19 @@ def list_attachments(db_session: Session, committee_id: str) -> Sequence[Meeting
     ).all()
 
 
+def list_active_members(db_session: Session, org_id: str) -> Sequence[Membership]:
+    return db_session.scalars(
+        select(Membership).where(Membership.org_id == org_id, Membership.is_active)
+    ).all()
+
+
 def find_next_committee(db_session: Session, actor: Actor) -> Committee | None:
     """Find the earliest meeting still scheduled for the organization's current day or later."""
     return db_session.scalar(
         select_committees(actor)
         .where(
             Committee.status == CommitteeStatus.SCHEDULED,
-            Committee.scheduled_at >= get_start_of_today(db_session, actor.org_id),
+            Committee.scheduled_at >= load_localizer(db_session, actor.org_id).get_start_of_today(),
         )
         .order_by(Committee.scheduled_at)
         .limit(1)

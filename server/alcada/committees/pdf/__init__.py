@@ -1,0 +1,1 @@
+"""Typesets the minutes and their extracts with ReportLab."""
