@@ -1,7 +1,20 @@
 from datetime import timedelta
+from uuid import uuid4
 
+from alcada.committees.models import MeetingAttachment
 from alcada.core.clock import get_current_time
+from alcada.mail.queue import send_queued_mail
 from tests.support.clients import read_json
+from tests.support.mail import FakeMailer
+
+TERMS = {
+    "approvedAmount": 2_000_000_00,
+    "monthlyRateBasisPoints": 185,
+    "termMonths": 24,
+    "guarantees": "Receivables pledge",
+    "conditions": "Tax certificates",
+    "validUntil": "2091-03-31",
+}
 
 
 def build_timestamp(**offset):
@@ -77,3 +90,38 @@ def decide_item(client, agenda_item, decision="approved", **field_values):
 
 def reopen_item(client, agenda_item):
     return client.delete(f"/agenda-items/{agenda_item['id']}/decision")
+
+
+def download_minutes(client, committee):
+    return client.get(f"/committees/{committee['id']}/minutes.pdf")
+
+
+def list_documents(client):
+    return read_json(client.get("/sync"))["documents"]
+
+
+def download_extract(client, agenda_item):
+    [extract] = [
+        document for document in list_documents(client) if document["leadId"] == agenda_item["leadId"]
+    ]
+    return client.get(f"/documents/{extract['id']}/content")
+
+
+def add_attachment(database, committee, file_name="part-1.m4a"):
+    attachment = MeetingAttachment(
+        media_id=str(uuid4()),
+        committee_id=committee["id"],
+        is_recording=True,
+        file_name=file_name,
+        size_bytes=2 * 1024**2,
+        sha256="0" * 64,
+    )
+    with database.begin_write() as db_session:
+        db_session.add(attachment)
+    return attachment.media_id
+
+
+def deliver_mail(database):
+    mailer = FakeMailer()
+    send_queued_mail(database, mailer)
+    return mailer.messages
