@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AgendaItemRecord } from '../../../../shared/api';
+import { Badge } from '../../../../shared/ui';
+
+const STATUS_TONES = {
+  open: 'info',
+  withdrawn: 'neutral',
+  approved: 'positive',
+  rejected: 'negative',
+  postponed: 'warning',
+} as const;
+
+export function AgendaItemStatusBadge({ item }: { item: AgendaItemRecord }): ReactNode {
+  const { t } = useTranslation('agendaItem');
+  const status = item.status === 'withdrawn' ? 'withdrawn' : (item.decision ?? 'open');
+  return <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />;
+}

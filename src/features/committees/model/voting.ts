@@ -1,0 +1,72 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type {
+  AgendaItemRecord,
+  CommitteeRecord,
+  Tally,
+  UserRecord,
+  VoteChoice,
+  VoteRecord,
+} from '../../../shared/api';
+import type { Tone } from '../../../shared/theme';
+import { selectCommitteesById, selectCurrentUser, selectUsersById, type RootState } from '../../../store';
+
+export const VOTE_CHOICES: readonly VoteChoice[] = ['approve', 'reject', 'abstain'];
+
+export const VOTE_TONES: Record<VoteChoice, Tone> = {
+  approve: 'positive',
+  reject: 'negative',
+  abstain: 'neutral',
+};
+
+/** `closed` shows the vote buttons disabled. Every other restriction hides them. */
+export type VoteRestriction =
+  'noVotingRights' | 'closed' | 'withdrawn' | 'didNotAttend' | 'notStarted' | 'decided' | 'notAttending';
+
+/** Returns null when `user` may vote on `item` now. */
+export function getVoteRestriction(
+  user: UserRecord,
+  committee: CommitteeRecord,
+  item: AgendaItemRecord,
+): VoteRestriction | null {
+  const isAttending = committee.attendeeIds.includes(user.id);
+  if (!user.canVote) return 'noVotingRights';
+  if (committee.status === 'closed' && isAttending) return 'closed';
+  if (item.status === 'withdrawn') return 'withdrawn';
+  if (committee.status === 'closed') return 'didNotAttend';
+  if (committee.status === 'scheduled') return 'notStarted';
+  if (item.status === 'decided') return 'decided';
+  return isAttending ? null : 'notAttending';
+}
+
+export function countVotes({ approve, reject, abstain }: Tally): number {
+  return approve + reject + abstain;
+}
+
+export function selectOwnVote(state: RootState, item: AgendaItemRecord): VoteRecord | undefined {
+  const { id } = selectCurrentUser(state);
+  return item.votes?.find((vote) => vote.userId === id);
+}
+
+const selectAttendingVoters = createSelector(
+  [
+    (state: RootState, item: AgendaItemRecord) =>
+      selectCommitteesById(state).get(item.committeeId)?.attendeeIds,
+    selectUsersById,
+  ],
+  (attendeeIds = [], usersById) =>
+    attendeeIds.flatMap((id) => usersById.get(id) ?? []).filter((user) => user.canVote && user.isActive),
+);
+
+/** The attending voters without a vote on `item`. Empty for a user who may not read named votes. */
+export const selectAwaitedVoters = createSelector(
+  [selectAttendingVoters, (_state: RootState, item: AgendaItemRecord) => item.votes],
+  (voters, votes) => (votes ? voters.filter(({ id }) => !votes.some((vote) => vote.userId === id)) : []),
+);
+
+/** The votes cast plus those awaited. A vote still counts after its author loses voting rights. */
+export function selectExpectedVoteCount(state: RootState, item: AgendaItemRecord): number {
+  const voteCount = countVotes(item.tally);
+  return item.votes
+    ? voteCount + selectAwaitedVoters(state, item).length
+    : Math.max(voteCount, selectAttendingVoters(state, item).length);
+}

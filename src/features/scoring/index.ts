@@ -1,0 +1,2 @@
+export { LeadStatements } from './components/LeadStatements';
+export { ScoreBadge } from './components/ScoreBadge';
