@@ -1,3 +1,6 @@
+// A zone behind UTC exposes any code that confuses the local day with the UTC day.
+process.env.TZ = 'America/Sao_Paulo';
+
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
