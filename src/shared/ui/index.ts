@@ -20,6 +20,7 @@ export {
   FormSwitchRow,
   FormTextField,
 } from './forms/formBindings';
+export { PickerField } from './forms/PickerField';
 export { SegmentedControl } from './forms/SegmentedControl';
 export { TextField } from './forms/TextField';
 export { CheckboxRow, SwitchRow } from './forms/ToggleRows';
