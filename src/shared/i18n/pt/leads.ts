@@ -1,3 +1,126 @@
 import type { leads as english } from '../en/leads';
 
-export const leads: typeof english = {};
+export const leads: typeof english = {
+  stages: {
+    prospect: 'Prospecção',
+    qualified: 'Qualificado',
+    proposal: 'Proposta',
+    committee: 'Comitê',
+    won: 'Ganho',
+    lost: 'Perdido',
+    client: 'Cliente',
+  },
+  products: { receivables: 'Recebíveis', CCB: 'CCB', CRI: 'CRI', CRA: 'CRA', FIDC: 'FIDC' },
+  fields: {
+    companyName: 'Nome da empresa',
+    documentNumber: 'CNPJ ou CPF',
+    requestedAmount: 'Valor solicitado',
+    product: 'Produto',
+    stage: 'Etapa',
+    lostReason: 'Motivo da perda',
+    contactName: 'Nome do contato',
+    contactPhone: 'Telefone do contato',
+    notes: 'Observações',
+  },
+  form: {
+    newTitle: 'Novo lead',
+    editTitle: 'Editar lead',
+    reviewTitle: 'Revisar lead',
+    save: 'Salvar lead',
+    saveAsNew: 'Salvar como novo lead',
+    saved: 'Lead salvo',
+    optional: 'Opcional',
+    letterKeyboardKey: 'ABC',
+    letterKeyboard: 'ABC: o CNPJ tem letras',
+    openExistingLead: 'Abrir {{name}}',
+    leadDeleted:
+      'Este lead foi excluído enquanto você editava. Você pode salvar estes dados como um novo lead.',
+    stageHints: {
+      ownerRequired: 'Só o responsável pode voltar a etapa ou marcar o lead como Ganho, Perdido ou Cliente.',
+      leadRejected: 'O comitê reprovou este lead. Ganho e Cliente exigem uma nova aprovação.',
+    },
+  },
+  review: {
+    title: 'Sua edição não foi aplicada',
+    currentValue: 'Atual',
+    editedValue: 'Sua edição',
+    emptyValue: 'Em branco',
+    notApplicable: 'Você não pode mais fazer esta alteração, então o formulário mantém o valor atual.',
+  },
+  validation: {
+    companyNameRequired: 'Informe o nome da empresa.',
+    documentNumberFormat: 'Informe um CPF com 11 dígitos ou um CNPJ com 14 caracteres.',
+    documentNumberCheckDigits: 'Os dígitos verificadores não conferem. Revise o número.',
+    documentNumberDuplicate: 'Este número já está cadastrado.',
+    amountRequired: 'Informe um valor maior que zero.',
+    amountTooHigh: 'O valor não pode passar de {{maxAmount}}.',
+    lostReasonRequired: 'Informe por que este lead foi perdido.',
+    phoneInvalid: 'Informe um único telefone, com DDD e sem ramal, como (11) 98765-4321.',
+    textTooLong: 'Use no máximo {{maxLength}} caracteres.',
+  },
+  locks: {
+    inCommittee:
+      'Este lead está em comitê. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados até ele sair da pauta ou a reunião ser encerrada.',
+    decided:
+      'O comitê já decidiu sobre este lead. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados enquanto a reunião estiver aberta.',
+    byCommittee: 'Bloqueado enquanto o lead está em comitê.',
+    documentNumber: 'O número não pode mudar após uma decisão do comitê.',
+    lostReason: 'Só o responsável pelo lead pode alterar o motivo.',
+  },
+  stagePicker: {
+    title: 'Mover para a etapa',
+    current: 'Atual',
+    requiresReason: 'Pede um motivo',
+    moved: 'Movido para {{stage}}',
+  },
+  moveRestrictions: {
+    leadLocked: 'Bloqueado enquanto o lead está em comitê',
+    committeeReserved: 'Use “Enviar ao comitê” no lead',
+    ownerRequired: 'Só para o responsável pelo lead',
+    leadRejected: 'Reprovado: envie ao comitê de novo',
+  },
+  backwardMove: {
+    title: 'Voltar para {{stage}}?',
+    message: '{{name}} está na etapa {{stage}}. A mudança fica registrada na atividade do lead.',
+    lostMessage: '{{name}} sai da etapa {{stage}}, e o motivo fica apenas na atividade do lead.',
+    confirm: 'Voltar etapa',
+  },
+  lostReason: {
+    title: 'Por que o lead foi perdido?',
+    confirm: 'Marcar como perdido',
+    commonLabel: 'Motivos comuns',
+    common: {
+      rate: 'Taxa alta',
+      competitor: 'Fechou com concorrente',
+      guarantees: 'Garantias insuficientes',
+      withdrawal: 'Desistiu',
+      noResponse: 'Sem retorno',
+    },
+  },
+  search: {
+    title: 'Buscar leads',
+    field: 'Nome, CNPJ ou CPF',
+    clear: 'Limpar busca',
+    minLengthHint: 'Digite pelo menos {{minLength}} caracteres.',
+    scopeHint: 'Buscando em todas as etapas.',
+    recent: 'Atualizados recentemente',
+    results_zero: 'Nenhum resultado',
+    results_one: '1 resultado',
+    results_other: '{{count, number}} resultados',
+    noMatches: {
+      title: 'Nenhum lead encontrado',
+      message: 'Confira a grafia ou tente parte do nome ou os primeiros dígitos do número.',
+    },
+    noLeads: {
+      title: 'Nenhum lead ainda',
+      message: 'Quando sua equipe cadastrar leads, você os encontra aqui por nome ou número.',
+    },
+  },
+  picker: {
+    title: 'Escolher lead',
+    placeholder: 'Nenhum lead',
+    deletedLead: 'Lead excluído',
+    clear: 'Desvincular lead',
+    moreMatches: 'Há mais resultados. Continue digitando para refinar a lista.',
+  },
+};

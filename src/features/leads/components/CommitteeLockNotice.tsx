@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LeadRecord } from '../../../shared/api';
+import { Notice } from '../../../shared/ui';
+
+/** Says which fields of a locked `lead` cannot change, and until when. */
+export function CommitteeLockNotice({ lead }: { lead: LeadRecord }): ReactNode {
+  const { t } = useTranslation('leads');
+  const message = t(lead.stage === 'committee' ? 'locks.inCommittee' : 'locks.decided');
+  return <Notice tone="violet" icon="lock" message={message} />;
+}
