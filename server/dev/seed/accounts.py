@@ -23,7 +23,7 @@ class Account(ApiModel):
 
 
 def seed_accounts(db_session: Session) -> dict[str, Actor]:
-    """Create the test logins and their organizations. Return each member's actor by email."""
+    """Create the test logins and their organizations. Return each member's actor by email local part."""
     accounts = TypeAdapter(list[Account]).validate_json(ACCOUNTS_PATH.read_bytes())
     organization_names = {account.organization for account in accounts if account.organization}
     org_ids = {
@@ -37,5 +37,5 @@ def seed_accounts(db_session: Session) -> dict[str, Actor]:
         if account.organization:
             org_id = org_ids[account.organization]
             membership = create_membership(db_session, org_id, user, account.roles, can_vote=account.can_vote)
-            actors[account.email] = build_actor(membership)
+            actors[account.email.partition("@")[0]] = build_actor(membership)
     return actors
