@@ -1,3 +1,53 @@
 import type { committees as english } from '../en/committees';
 
-export const committees: typeof english = {};
+export const committees: typeof english = {
+  title: 'Comitês',
+  periods: { label: 'Reuniões', upcoming: 'Próximas', past: 'Anteriores' },
+  statuses: { scheduled: 'Agendada', in_session: 'Em sessão', closed: 'Encerrada', cancelled: 'Cancelada' },
+  sections: { overdue: 'Não iniciadas', scheduled: 'Agendadas' },
+  itemCount_zero: 'Sem itens na pauta',
+  itemCount_one: '{{count}} item na pauta',
+  itemCount_other: '{{count}} itens na pauta',
+  approvedAmount: '{{amount}} aprovados',
+  secretary: 'Secretaria: {{name}}',
+  fraction: '{{part}} de {{total}}',
+  summary: {
+    requestedAmount: 'Total solicitado',
+    approvedAmount: 'Total aprovado',
+    scored: 'Com score',
+    pendingEvaluation: 'Avaliação pendente',
+    decided: 'Decididos',
+    present: 'Presentes',
+    toVote: 'A votar',
+    open: 'Abertos',
+    approved: 'Aprovados',
+    rejected: 'Reprovados',
+    postponed: 'Adiados',
+  },
+  empty: {
+    upcomingTitle: 'Nenhuma reunião agendada',
+    upcomingMessage: 'As reuniões aparecem aqui assim que a secretaria do comitê as agenda.',
+    secretaryMessage: 'Os leads só podem ser enviados ao comitê quando há uma reunião agendada.',
+    pastTitle: 'Nenhuma reunião anterior',
+    pastMessage: 'As reuniões encerradas e canceladas ficam aqui, com suas decisões.',
+  },
+  schedule: {
+    title: 'Agendar reunião',
+    dateTime: 'Data e hora',
+    hint: 'Os membros recebem a pauta por e-mail na véspera.',
+    submit: 'Agendar',
+    done: 'Reunião agendada',
+  },
+  reschedule: {
+    title: 'Remarcar reunião',
+    hint: 'Os membros são avisados da nova data por e-mail.',
+    submit: 'Remarcar',
+    done: 'Reunião remarcada',
+  },
+  quorum: { met: 'Há quórum', notMet: 'Sem quórum' },
+  votePrompt: {
+    title: 'Comitê em sessão',
+    message_one: '{{count}} item aguarda seu voto',
+    message_other: '{{count}} itens aguardam seu voto',
+  },
+};
