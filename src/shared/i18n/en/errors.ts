@@ -10,6 +10,9 @@ export const errors = {
   storage_write_failed: 'This could not be saved on the phone. Free up some space and try again.',
   outbox_full: 'Too many changes are waiting on this phone. Connect to send them, then save again.',
   file_missing: 'This file is no longer on the phone.',
+  picker_failed:
+    'Your selection could not be copied. Check the free space on the phone, or connect if it is stored in the cloud.',
+  photo_conversion_failed: 'This photo could not be prepared. It is damaged, or the phone is out of space.',
 
   // Any record
   authentication_required: 'Sign in to continue.',

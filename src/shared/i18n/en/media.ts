@@ -1,1 +1,47 @@
-export const media = {};
+export const media = {
+  title: 'Photos and videos',
+  countOfLimit: '{{itemCount}} of {{limit}}',
+  itemCount_zero: 'No photos or videos',
+  itemCount_one: '1 photo or video',
+  itemCount_other: '{{count}} photos and videos',
+  photoPosition: 'Photo {{position}} of {{total}}',
+  videoPosition: 'Video {{position}} of {{total}}',
+  videoLimitHint: 'Each video can last up to 60 seconds.',
+  sources: { camera: 'Camera', library: 'Library', files: 'Files' },
+  file: {
+    title: 'Pick a file or take a photo',
+    hint: 'PDF, image, Word, Excel, CSV, text, XML, ZIP or P7S, up to 25\u00A0MB.',
+    cameraTitle: 'Photograph the document',
+    preview: 'Preview of the photo',
+  },
+  removal: {
+    label: 'Remove: {{mediaLabel}}',
+    titles: { photo: 'Remove this photo?', video: 'Remove this video?' },
+    message: 'If you captured it in this app, there is no other copy.',
+  },
+  camera: {
+    mode: 'Camera mode',
+    modes: { photo: 'Photo', video: 'Video' },
+    shutter: { photo: 'Take photo', video: 'Start recording' },
+    stopRecording: 'Stop recording',
+    flip: 'Switch camera',
+    remainingTime_zero: '0 s left',
+    remainingTime_one: '1 s left',
+    remainingTime_other: '{{count}} s left',
+    remainingTimeLabel: 'Recording time left',
+    denied: 'Camera access is off. You can still pick from the library.',
+    microphoneDenied: 'Microphone access is off, so videos have no sound.',
+    captureFailed: 'The camera could not save this. Check the free space on the phone and try again.',
+    unavailableTitle: 'The camera did not start',
+    unavailableMessage: 'Another app may be using it. Try again, or pick from the library.',
+  },
+  viewer: { previous: 'Previous', next: 'Next', offlineTitle: 'You are offline' },
+  videoBlocked: {
+    title: 'Recording the meeting',
+    message: 'Video is unavailable until the meeting recording stops.',
+  },
+  loadFailures: {
+    offline: 'This file is not on this phone. Connect to open it.',
+    failed: 'The file could not be opened. Check your connection and try again.',
+  },
+};

@@ -11,6 +11,10 @@ export const errors: typeof english = {
   storage_write_failed: 'Não foi possível salvar no celular. Libere espaço e tente novamente.',
   outbox_full: 'Há alterações demais aguardando neste celular. Conecte-se para enviá-las e salve novamente.',
   file_missing: 'Este arquivo não está mais no celular.',
+  picker_failed:
+    'Não foi possível copiar a seleção. Verifique o espaço livre no celular ou conecte-se, se ela estiver na nuvem.',
+  photo_conversion_failed:
+    'Não foi possível preparar esta foto. Ela está danificada ou o celular está sem espaço.',
 
   authentication_required: 'Entre para continuar.',
   membership_required: 'Sua conta não está autorizada para esta organização.',
