@@ -16,8 +16,10 @@ def create_scheduler(database: Database, settings: Settings, mailer: Mailer | No
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(remove_abandoned_files, "interval", hours=1, args=[settings])
     scheduler.add_job(send_queued_mail, "interval", seconds=5, args=[database, mailer])
-    scheduler.add_job(process_evaluation_requests, "interval", [database, settings.scorecard_path], seconds=1)
+    scheduler.add_job(
+        process_evaluation_requests, "interval", seconds=1, args=[database, settings.scorecard_path]
+    )
     scheduler.add_job(purge_expired_rows, "interval", hours=1, args=[database])
-    scheduler.add_job(publish_closed_meetings, "interval", [database, settings], seconds=1)
-    scheduler.add_job(queue_due_agendas, "interval", [database], minutes=1)
+    scheduler.add_job(publish_closed_meetings, "interval", seconds=1, args=[database, settings])
+    scheduler.add_job(queue_due_agendas, "interval", minutes=1, args=[database])
     return scheduler

@@ -85,7 +85,11 @@ def build_vote_table(snapshot: MinutesSnapshot, item: ItemSnapshot) -> Table:
         for attendee in snapshot.attendees
         if attendee.can_vote and attendee.user_id not in voter_ids
     ]
-    headings = build_column_headings(localizer, "voter", "vote", "time", "comment")
+    headings = [
+        # The table may start a page, away from its item's heading.
+        build_paragraph(localizer.translate("minutes.votes", order=item.order), styles.COLUMN_HEADING),
+        *build_column_headings(localizer, "vote", "time", "comment"),
+    ]
     return build_column_table(headings, rows, [styles.LABEL_WIDTH, 25 * mm, 15 * mm, None])
 
 

@@ -1,3 +1,4 @@
+import textwrap
 from math import ceil
 
 from babel.numbers import format_decimal
@@ -15,6 +16,8 @@ from alcada.committees.summaries import Fields, build_fields, format_quorum
 
 # Room for a section's heading and the first lines of its content.
 MIN_SECTION_HEIGHT = 35 * mm
+# About one page. ReportLab lays out the rest of a paragraph again on each page, which takes quadratic time.
+MAX_PARAGRAPH_LENGTH = 4000
 SIGNATURE_COLUMN_COUNT = 3
 
 
@@ -81,7 +84,11 @@ def build_deliberation_section(snapshot: MinutesSnapshot) -> list[Flowable]:
 
 
 def build_text_section(snapshot: MinutesSnapshot) -> list[Flowable]:
-    paragraphs = [build_paragraph(line, styles.PROSE) for line in split_printable_lines(snapshot.minutes)]
+    paragraphs = [
+        build_paragraph(text, styles.PROSE)
+        for line in split_printable_lines(snapshot.minutes)
+        for text in textwrap.wrap(line, MAX_PARAGRAPH_LENGTH, break_on_hyphens=False)
+    ]
     return build_section(snapshot, "minutes.text", paragraphs or [build_note(snapshot, "minutes.no_text")])
 
 
