@@ -7,3 +7,5 @@ export { formatPhoneNumber } from './model/phoneNumber';
 export { PRODUCTS } from './model/products';
 export { selectLeadsByRecency } from './model/selectors';
 export { isClosedStage, STAGES } from './model/stages';
+export { LeadFormScreen } from './screens/LeadFormScreen';
+export { SearchScreen } from './screens/SearchScreen';

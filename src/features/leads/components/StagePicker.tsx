@@ -4,7 +4,7 @@ import { describeError, type LeadRecord, type Stage } from '../../../shared/api'
 import { showToast } from '../../../shared/ui';
 import { selectLeadsById, useAppDispatch, useAppSelector } from '../../../store';
 import { useMoveConfirmation } from '../hooks/useMoveConfirmation';
-import { moveLead } from '../model/moveLead';
+import { moveLead } from '../model/leadWrites';
 import { LostReasonSheet } from './LostReasonSheet';
 import { StageSheet } from './StageSheet';
 

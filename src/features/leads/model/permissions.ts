@@ -1,6 +1,6 @@
 // These rules mirror server/alcada/leads, so that the app does not queue a change that the server will refuse.
 import type { LeadRecord, Stage, UserRecord } from '../../../shared/api';
-import { isBackwardMove, isClosedStage } from './stages';
+import { isBackwardMove, isClosedStage, STAGES } from './stages';
 
 type MoveRestriction = 'leadLocked' | 'committeeReserved' | 'ownerRequired' | 'leadRejected';
 
@@ -51,4 +51,21 @@ export function findMoveRestriction(
   }
   const isWin = targetStage === 'won' || targetStage === 'client';
   return isWin && lead.latestDecision === 'rejected' ? 'leadRejected' : null;
+}
+
+/** Returns the stages that `agent` can give `lead`, or a new lead if it is undefined. */
+export function listSelectableStages(agent: UserRecord, lead: LeadRecord | undefined): Stage[] {
+  return STAGES.filter((stage) =>
+    lead ? findMoveRestriction(agent, lead, stage) === null : stage !== 'committee',
+  );
+}
+
+/** Returns why `agent` has fewer stages to choose from for `lead` than for a new lead. */
+export function findStageRestriction(
+  agent: UserRecord,
+  lead: LeadRecord,
+): Exclude<MoveRestriction, 'committeeReserved'> | undefined {
+  return STAGES.map((stage) => findMoveRestriction(agent, lead, stage)).find(
+    (restriction) => restriction !== null && restriction !== 'committeeReserved',
+  );
 }

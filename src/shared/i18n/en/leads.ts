@@ -32,7 +32,10 @@ export const leads = {
     letterKeyboard: 'ABC: the CNPJ has letters',
     openExistingLead: 'Open {{name}}',
     leadDeleted: 'This lead was deleted while you were editing it. You can save what is here as a new lead.',
-    stageHints: {
+    restrictions: {
+      leadLocked: 'Locked while the lead is in committee.',
+      documentNumber: 'The number cannot change after a committee decision.',
+      lostReason: "Only the lead's owner can change the reason.",
       ownerRequired: "Only the lead's owner can move it back, or to Won, Lost or Client.",
       leadRejected: 'The committee rejected this lead. Won and Client need a new approval.',
     },
@@ -60,9 +63,6 @@ export const leads = {
       'This lead is in committee. Its stage, amount, product and document number are locked until it is withdrawn or the meeting closes.',
     decided:
       'The committee has decided on this lead. Its stage, amount, product and document number are locked while the meeting is open.',
-    byCommittee: 'Locked while the lead is in committee.',
-    documentNumber: 'The number cannot change after a committee decision.',
-    lostReason: "Only the lead's owner can change the reason.",
   },
   stagePicker: {
     title: 'Move to stage',

@@ -35,7 +35,10 @@ export const leads: typeof english = {
     openExistingLead: 'Abrir {{name}}',
     leadDeleted:
       'Este lead foi excluído enquanto você editava. Você pode salvar estes dados como um novo lead.',
-    stageHints: {
+    restrictions: {
+      leadLocked: 'Bloqueado enquanto o lead está em comitê.',
+      documentNumber: 'O número não pode mudar após uma decisão do comitê.',
+      lostReason: 'Só o responsável pelo lead pode alterar o motivo.',
       ownerRequired: 'Só o responsável pode voltar a etapa ou marcar o lead como Ganho, Perdido ou Cliente.',
       leadRejected: 'O comitê reprovou este lead. Ganho e Cliente exigem uma nova aprovação.',
     },
@@ -63,9 +66,6 @@ export const leads: typeof english = {
       'Este lead está em comitê. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados até ele sair da pauta ou a reunião ser encerrada.',
     decided:
       'O comitê já decidiu sobre este lead. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados enquanto a reunião estiver aberta.',
-    byCommittee: 'Bloqueado enquanto o lead está em comitê.',
-    documentNumber: 'O número não pode mudar após uma decisão do comitê.',
-    lostReason: 'Só o responsável pelo lead pode alterar o motivo.',
   },
   stagePicker: {
     title: 'Mover para a etapa',

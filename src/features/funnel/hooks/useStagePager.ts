@@ -1,0 +1,57 @@
+import { useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Stage } from '../../../shared/api';
+import { STAGES } from '../../leads';
+
+// The edge of the next column shows that the pager scrolls.
+const NEXT_COLUMN_VISIBLE_WIDTH = 40;
+
+interface StagePager {
+  selectedStage: Stage;
+  columnWidth: number;
+  scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  scrollToStage(stage: Stage): void;
+}
+
+/** Keeps `selectedStage` in step with a horizontal `ScrollView` that has one column for each stage. */
+export function useStagePager(): StagePager {
+  const isMotionReduced = useReducedMotion();
+  const columnWidth = useWindowDimensions().width - NEXT_COLUMN_VISIBLE_WIDTH;
+  const [selectedStage, setSelectedStage] = useState<Stage>(STAGES[0]);
+  const scrollViewRef = useRef<ScrollView>(null);
+  // Set during `scrollToStage`, so that the stages on the way are not selected in turn.
+  const targetStage = useRef<Stage | null>(null);
+
+  const scrollToStage = (stage: Stage): void => {
+    targetStage.current = stage === selectedStage ? null : stage;
+    setSelectedStage(stage);
+    scrollViewRef.current?.scrollTo({ x: STAGES.indexOf(stage) * columnWidth, animated: !isMotionReduced });
+  };
+
+  const trackVisibleStage: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
+    const visibleStage = STAGES[Math.round(nativeEvent.contentOffset.x / columnWidth)];
+    if (visibleStage && (targetStage.current === null || targetStage.current === visibleStage)) {
+      targetStage.current = null;
+      setSelectedStage(visibleStage);
+    }
+  };
+
+  const scrollViewProps: StagePager['scrollViewProps'] = {
+    ref: scrollViewRef,
+    horizontal: true,
+    pagingEnabled: true,
+    snapToInterval: columnWidth,
+    disableIntervalMomentum: true,
+    decelerationRate: 'fast',
+    showsHorizontalScrollIndicator: false,
+    scrollEventThrottle: 16,
+    contentContainerStyle: { paddingRight: NEXT_COLUMN_VISIBLE_WIDTH },
+    onScroll: trackVisibleStage,
+    onScrollBeginDrag: () => {
+      targetStage.current = null;
+    },
+  };
+
+  return { selectedStage, columnWidth, scrollViewProps, scrollToStage };
+}

@@ -1,0 +1,40 @@
+import type { LeadRecord, Stage } from '../../../shared/api';
+import { isClosedStage, STAGES } from '../../leads';
+
+export interface FunnelColumn {
+  stage: Stage;
+  leads: LeadRecord[];
+  totalAmount: number;
+}
+
+export interface FunnelTotals {
+  openLeadCount: number;
+  openAmount: number;
+  committeeAmount: number;
+  wonThisMonthAmount: number;
+}
+
+/** Returns a column for every stage, in funnel order. Each keeps the order of `leads`. */
+export function groupLeadsByStage(leads: readonly LeadRecord[]): FunnelColumn[] {
+  return STAGES.map((stage) => {
+    const stageLeads = leads.filter((lead) => lead.stage === stage);
+    return { stage, leads: stageLeads, totalAmount: sumRequestedAmounts(stageLeads) };
+  });
+}
+
+/** The month is that of `now` in the phone's time zone. A won lead still counts after it becomes a client. */
+export function computeFunnelTotals(leads: readonly LeadRecord[], now: Date): FunnelTotals {
+  const monthStartMs = new Date(now.getFullYear(), now.getMonth()).getTime();
+  const openLeads = leads.filter((lead) => !isClosedStage(lead.stage));
+  const wonLeads = leads.filter((lead) => lead.wonAt !== null && Date.parse(lead.wonAt) >= monthStartMs);
+  return {
+    openLeadCount: openLeads.length,
+    openAmount: sumRequestedAmounts(openLeads),
+    committeeAmount: sumRequestedAmounts(openLeads.filter((lead) => lead.stage === 'committee')),
+    wonThisMonthAmount: sumRequestedAmounts(wonLeads),
+  };
+}
+
+function sumRequestedAmounts(leads: readonly LeadRecord[]): number {
+  return leads.reduce((total, lead) => total + lead.requestedAmount, 0);
+}
