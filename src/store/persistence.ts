@@ -25,7 +25,10 @@ export type PersistedKey = keyof typeof PERSISTED_SLICES;
  * and resolves `flush` after a failed write.
  */
 export class Persistence {
-  private readonly latestWrites = new Map<PersistedKey, Promise<void>>();
+  private readonly latestWrites = new Map<
+    PersistedKey,
+    { result: Promise<void>; repeatWrite(): Promise<void> }
+  >();
 
   constructor(private readonly keyValueStore: KeyValueStore) {}
 
@@ -48,9 +51,10 @@ export class Persistence {
     ) as unknown as Reducer<State>;
   }
 
-  /** Rejects if the latest write of `key` failed. */
+  /** Repeats the latest write of `key` if it failed, since space may have been freed. Rejects if it fails again. */
   async waitForWrite(key: PersistedKey): Promise<void> {
-    await this.latestWrites.get(key);
+    const latestWrite = this.latestWrites.get(key);
+    await latestWrite?.result.catch(() => this.latestWrites.get(key)?.repeatWrite());
   }
 
   private createTrackedStorage(key: PersistedKey): KeyValueStore {
@@ -58,10 +62,11 @@ export class Persistence {
       getItem: (storageKey) => this.keyValueStore.getItem(storageKey),
       removeItem: (storageKey) => this.keyValueStore.removeItem(storageKey),
       setItem: (storageKey, value) => {
-        const write = this.keyValueStore.setItem(storageKey, value);
-        this.latestWrites.set(key, write);
+        const writeValue = (): Promise<void> => this.keyValueStore.setItem(storageKey, value);
+        const result = writeValue();
+        this.latestWrites.set(key, { result, repeatWrite: writeValue });
         // `waitForWrite` reports the failure; redux-persist would only log it.
-        return write.catch(() => undefined);
+        return result.catch(() => undefined);
       },
     };
   }

@@ -8,6 +8,9 @@ const PAGE_TIMEOUT_MS = 60_000;
 
 export function pullChanges(): AppThunk {
   return async (dispatch, getState) => {
+    if (!selectCanSendRequests(getState())) {
+      return;
+    }
     try {
       await dispatch(pullPages());
       dispatch(pullSettled(null));

@@ -8,11 +8,16 @@ import { uploadFiles } from './uploadFiles';
 
 /** Pushes records and then pulls. Files upload alongside and are not awaited. Failures go to the store. */
 export function syncRecords(): AppThunk {
-  return (dispatch, _getState, { queues }) => {
+  return (dispatch, getState, { queues }) => {
     void dispatch(uploadFiles());
     return queues.recordSync.runTask(async () => {
+      const previousPullError = getState().syncStatus.pullError;
       await dispatch(pushOutbox());
       await dispatch(pullChanges());
+      // On a weak signal the phone stays online throughout, so this is the only sign of a reconnection.
+      if (previousPullError && !getState().syncStatus.pullError) {
+        void dispatch(forceSync());
+      }
     });
   };
 }

@@ -117,7 +117,7 @@ export function isInEffect(entry: OutboxEntry): boolean {
 }
 
 /** Returns the id of the lead, visit or meeting that must exist on the server before `entry` is sent. */
-export function getParentId(entry: OutboxEntry): string | null {
+export function getParentId(entry: Change): string | null {
   if (entry.op === 'uploadMedia') {
     return entry.payload.parentId;
   }

@@ -42,7 +42,11 @@ const selectEntriesByRecordId = createSelector([selectEntries], (entries) => {
 export function selectSyncState(state: RootState, recordId: string): SyncState {
   const entries = selectEntriesByRecordId(state).get(recordId);
   if (!entries) {
-    return selectVisitsById(state).get(recordId)?.syncState ?? 'synced';
+    // A file that this phone has just uploaded stays in this list until the next pull.
+    const pendingMediaIds = selectVisitsById(state).get(recordId)?.pendingMediaIds ?? [];
+    return pendingMediaIds.every((id) => state.records.collections.mediaItems.has(id))
+      ? 'synced'
+      : 'uploading';
   }
   if (entries.some((entry) => entry.status !== 'pending')) {
     return 'failed';

@@ -1,19 +1,12 @@
 import { configure, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 import { App } from '../../../src/app/App';
 import type { FakeDeviceServices } from '../../support/device';
-import { startDevServer, type DevServer } from '../../support/server/devServer';
 import { createConnectedDevice } from './connectedDevice';
+import { server } from './server';
 
 configure({ asyncUtilTimeout: 30_000 });
 
-/** Each test file that imports this module has its own newly seeded server. */
-export let server: DevServer;
-
-beforeAll(async () => {
-  server = await startDevServer();
-});
-
-afterAll(() => server.stop());
+export { server };
 
 /** Starts the app as the user would, on a device that may hold the data of an earlier run. */
 export async function launchApp(services: FakeDeviceServices): Promise<void> {
