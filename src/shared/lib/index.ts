@@ -10,4 +10,5 @@ export {
 } from './dates';
 export { extractInitials } from './initials';
 export { formatDecimal, formatFileSize, formatNumber, formatPercent } from './numbers';
+export { buildTextSchema } from './textSchema';
 export { useNow } from './useNow';

@@ -24,7 +24,7 @@ export { PickerField } from './forms/PickerField';
 export { SegmentedControl } from './forms/SegmentedControl';
 export { TextField } from './forms/TextField';
 export { CheckboxRow, SwitchRow } from './forms/ToggleRows';
-export { useUnsavedChangesGuard } from './forms/useUnsavedChangesGuard';
+export { useExitGuard, useUnsavedChangesGuard } from './forms/useUnsavedChangesGuard';
 
 export { ActionFooter } from './layout/ActionFooter';
 export { Backdrop } from './layout/Backdrop';

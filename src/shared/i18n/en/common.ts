@@ -44,6 +44,7 @@ export const common = {
     goBack: 'Go back',
   },
   syncStates: { local: 'Local', uploading: 'Uploading', synced: 'Synced', failed: 'Failed' },
+  textTooLong: 'Use at most {{maxLength}} characters.',
   unsavedChanges: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

@@ -49,6 +49,7 @@ export const common: typeof english = {
     goBack: 'Voltar à tela anterior',
   },
   syncStates: { local: 'No celular', uploading: 'Enviando', synced: 'Sincronizado', failed: 'Falhou' },
+  textTooLong: 'Use no máximo {{maxLength}} caracteres.',
   unsavedChanges: {
     title: 'Descartar as alterações?',
     message: 'O que você preencheu aqui ainda não foi salvo.',

@@ -2,20 +2,20 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
-/**
- * Asks for confirmation before the screen is removed while `isDirty` is true.
- * The returned function disables the guard and then calls `navigate`, which must remove the screen.
- */
-export function useUnsavedChangesGuard(isDirty: boolean): (navigate: () => void) => void {
+/** Disables the guard and then calls `navigate`, which must remove the screen. */
+type UnguardedExit = (navigate: () => void) => void;
+
+/** While `isBlocked` is true, removing the screen calls `onBlockedExit` instead, which may resume the exit. */
+export function useExitGuard(
+  isBlocked: boolean,
+  onBlockedExit: (resumeExit: () => void) => void,
+): UnguardedExit {
   const navigation = useNavigation();
-  const confirmDiscard = useDiscardConfirmation();
   const [pendingExit, setPendingExit] = useState<{ navigate(): void } | null>(null);
 
-  usePreventRemove(isDirty && !pendingExit, async ({ data }) => {
-    if (await confirmDiscard()) {
-      navigation.dispatch(data.action);
-    }
-  });
+  usePreventRemove(isBlocked && !pendingExit, ({ data }) =>
+    onBlockedExit(() => navigation.dispatch(data.action)),
+  );
 
   // `usePreventRemove` blocks navigation until it has rendered with false, so `navigate` runs in an effect.
   useEffect(() => {
@@ -23,4 +23,14 @@ export function useUnsavedChangesGuard(isDirty: boolean): (navigate: () => void)
   }, [pendingExit]);
 
   return useCallback((navigate) => setPendingExit({ navigate }), []);
+}
+
+/** Asks for confirmation before the screen is removed while `isDirty` is true. */
+export function useUnsavedChangesGuard(isDirty: boolean): UnguardedExit {
+  const confirmDiscard = useDiscardConfirmation();
+  return useExitGuard(isDirty, async (resumeExit) => {
+    if (await confirmDiscard()) {
+      resumeExit();
+    }
+  });
 }
