@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { DocumentFormScreen } from '../../features/documents';
 import { LeadFormScreen, SearchScreen } from '../../features/leads';
+import { VisitCorrectionScreen, VisitDetailScreen, VisitFormScreen } from '../../features/visits';
 import type { StackRoutes } from '../../shared/navigation';
 import { TabNavigator } from './TabNavigator';
 
@@ -12,6 +14,10 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="LeadForm" component={LeadFormScreen} />
+      <Stack.Screen name="VisitForm" component={VisitFormScreen} getId={({ params }) => params.leadId} />
+      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="VisitCorrection" component={VisitCorrectionScreen} />
+      <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,1 +1,47 @@
-export const documents = {};
+export const documents = {
+  categories: {
+    contract: 'Contract',
+    financials: 'Financials',
+    registration: 'Registration',
+    guarantee: 'Guarantee',
+    minutes: 'Minutes',
+    other: 'Other',
+  },
+  form: {
+    title: 'Attach document',
+    category: 'Category',
+    documentTitle: 'Title',
+    titlePlaceholder: 'What this document is',
+    submit: 'Attach',
+    fileRequired: 'Add the file that you want to attach.',
+    categoryRequired: 'Choose a category.',
+    titleRequired: 'Enter a title.',
+    leadMissing: 'This lead was deleted, so nothing can be attached to it.',
+  },
+  upload: {
+    progress: 'Upload of {{title}}',
+    waiting: 'Waiting for earlier uploads',
+    sentSize: '{{sentSize}} of {{totalSize}}',
+    leave: 'Back to the lead',
+    leaveHint: 'The upload continues if you leave this screen.',
+    stored: 'Document attached.',
+    deferred: 'Saved on this phone. It will be uploaded automatically.',
+  },
+  list: {
+    emptyTitle: 'No documents yet',
+    emptyMessage: 'Contracts, statements and guarantees attached to this lead appear here.',
+    actions: 'Actions for {{title}}',
+    open: 'Open',
+    opening: 'Opening…',
+    share: 'Share',
+    uploader: 'Attached by {{name}}',
+    generated: 'Generated when the meeting closed',
+    addedAfterFreeze: 'Added after voting began',
+    openPendingUploads: 'Open Pending uploads',
+  },
+  deletion: {
+    title: 'Delete this document?',
+    message: '“{{title}}” will be removed from the lead for everyone.',
+    done: 'Document deleted.',
+  },
+};

@@ -1,0 +1,2 @@
+export { LeadDocuments } from './components/LeadDocuments';
+export { DocumentFormScreen } from './screens/DocumentFormScreen';

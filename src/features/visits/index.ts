@@ -1,0 +1,6 @@
+export { VisitDraftNotice } from './components/VisitDraftNotice';
+export { VisitRow } from './components/VisitRow';
+export { selectVisitDraftLeadIds } from './model/drafts';
+export { VisitCorrectionScreen } from './screens/VisitCorrectionScreen';
+export { VisitDetailScreen } from './screens/VisitDetailScreen';
+export { VisitFormScreen } from './screens/VisitFormScreen';
