@@ -19,7 +19,7 @@ export function LeadStatements({ leadId }: { leadId: string }): ReactNode {
     navigation.navigate('StatementForm', { leadId, fiscalYear });
 
   if (statements.length === 0) {
-    return <NoStatementsView leadId={leadId} />;
+    return <NoStatementsView onAdd={canEnter ? () => openForm() : undefined} />;
   }
   return (
     <ListGroup title={t('statements.title')}>
