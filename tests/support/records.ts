@@ -10,6 +10,7 @@ import type {
   TaskRecord,
   UserRecord,
   VisitRecord,
+  VoteRecord,
 } from '../../src/shared/api';
 
 const CREATED_AT = '2027-01-04T12:00:00Z';
@@ -190,6 +191,19 @@ export function buildCommittee(overrides: Partial<CommitteeRecord> = {}): Commit
     minutesSavedAt: null,
     pendingMediaIds: [],
     quorum: null,
+    ...overrides,
+  };
+}
+
+export function buildVote(overrides: Partial<VoteRecord> = {}): VoteRecord {
+  return {
+    id: randomUUID(),
+    agendaItemId: randomUUID(),
+    userId: VOTER.id,
+    choice: 'approve',
+    comment: null,
+    conflictOfInterest: false,
+    castAt: CREATED_AT,
     ...overrides,
   };
 }

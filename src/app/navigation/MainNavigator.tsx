@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { AgendaItemScreen } from '../../features/committees';
 import { DocumentFormScreen } from '../../features/documents';
 import { LeadFormScreen, SearchScreen } from '../../features/leads';
+import { StatementFormScreen } from '../../features/scoring';
 import { VisitCorrectionScreen, VisitDetailScreen, VisitFormScreen } from '../../features/visits';
 import type { StackRoutes } from '../../shared/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -18,6 +20,8 @@ export function MainNavigator(): ReactNode {
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
       <Stack.Screen name="VisitCorrection" component={VisitCorrectionScreen} />
       <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+      <Stack.Screen name="StatementForm" component={StatementFormScreen} />
+      <Stack.Screen name="AgendaItem" component={AgendaItemScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,3 +1,4 @@
+export { AgendaItemScreen } from './screens/AgendaItemScreen';
 export { CommitteesScreen } from './screens/CommitteesScreen';
 export { AgendaItemStatusBadge } from './components/voting/AgendaItemStatusBadge';
 export { DecisionSummary } from './components/voting/DecisionSummary';

@@ -1,5 +1,6 @@
 export { VisitDraftNotice } from './components/VisitDraftNotice';
 export { VisitRow } from './components/VisitRow';
+export { formatCoordinates } from './model/coordinates';
 export { selectVisitDraftLeadIds } from './model/drafts';
 export { VisitCorrectionScreen } from './screens/VisitCorrectionScreen';
 export { VisitDetailScreen } from './screens/VisitDetailScreen';

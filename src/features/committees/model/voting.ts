@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type {
   AgendaItemRecord,
   CommitteeRecord,
+  Decision,
   Tally,
   UserRecord,
   VoteChoice,
@@ -36,6 +37,15 @@ export function getVoteRestriction(
   if (committee.status === 'scheduled') return 'notStarted';
   if (item.status === 'decided') return 'decided';
   return isAttending ? null : 'notAttending';
+}
+
+export function listPermittedChoices(hasConflictOfInterest: boolean): readonly VoteChoice[] {
+  return hasConflictOfInterest ? ['abstain'] : VOTE_CHOICES;
+}
+
+/** The item's status, with `decided` replaced by the decision. */
+export function getItemStatus(item: AgendaItemRecord): Decision | 'open' | 'withdrawn' {
+  return item.status === 'withdrawn' ? 'withdrawn' : (item.decision ?? 'open');
 }
 
 export function countVotes({ approve, reject, abstain }: Tally): number {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AgendaItemRecord } from '../../../../shared/api';
 import { Badge } from '../../../../shared/ui';
+import { getItemStatus } from '../../model/voting';
 
 const STATUS_TONES = {
   open: 'info',
@@ -13,6 +14,6 @@ const STATUS_TONES = {
 
 export function AgendaItemStatusBadge({ item }: { item: AgendaItemRecord }): ReactNode {
   const { t } = useTranslation('agendaItem');
-  const status = item.status === 'withdrawn' ? 'withdrawn' : (item.decision ?? 'open');
+  const status = getItemStatus(item);
   return <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />;
 }

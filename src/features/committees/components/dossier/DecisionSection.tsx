@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AgendaItemRecord, CommitteeRecord } from '../../../../shared/api';
+import { Button, Card } from '../../../../shared/ui';
+import { useAppSelector } from '../../../../store';
+import { useReopenItem } from '../../hooks/useItemActions';
+import { selectIsSecretary } from '../../model/permissions';
+import { DecisionSheet } from '../decision/DecisionSheet';
+import { DecisionSummary } from '../voting/DecisionSummary';
+import { TallyCard } from '../voting/TallyCard';
+import { VoteCard } from '../voting/VoteCard';
+
+interface DecisionSectionProps {
+  item: AgendaItemRecord;
+  committee: CommitteeRecord;
+}
+
+export function DecisionSection({ item, committee }: DecisionSectionProps): ReactNode {
+  const { t } = useTranslation('agendaItem');
+  const reopenItem = useReopenItem();
+  const isSecretary = useAppSelector(selectIsSecretary);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const canDecide = isSecretary && committee.status === 'in_session';
+
+  return (
+    <>
+      {item.status === 'decided' && (
+        <Card>
+          <DecisionSummary item={item} />
+          {canDecide && (
+            <Button
+              isCompact
+              variant="tinted"
+              icon="rotate-ccw"
+              label={t('outcome.reopen')}
+              onPress={() => reopenItem(item)}
+            />
+          )}
+        </Card>
+      )}
+      <VoteCard item={item} committee={committee} />
+      {committee.startedAt !== null && <TallyCard item={item} committee={committee} />}
+      {canDecide && item.status === 'open' && (
+        <Button icon="edit-3" label={t('outcome.record')} onPress={() => setIsSheetVisible(true)} />
+      )}
+      {isSecretary && (
+        <DecisionSheet itemId={item.id} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AgendaItemRecord } from '../../../../shared/api';
+import { formatWholeAmount } from '../../../../shared/lib';
+import { IconButton, TopBar } from '../../../../shared/ui';
+import { useAppSelector } from '../../../../store';
+import { useAgendaNavigation } from '../../hooks/useAgendaNavigation';
+import { selectCompanyName } from '../../model/dossier';
+
+export function DossierTopBar({ item }: { item: AgendaItemRecord }): ReactNode {
+  const { t } = useTranslation(['agendaItem', 'leads']);
+  const { position, itemCount, openNextItem } = useAgendaNavigation(item);
+  const companyName = useAppSelector((state) => selectCompanyName(state, item));
+  const subtitleParts = [
+    t('position', { position, total: itemCount }),
+    t(`leads:products.${item.product}`),
+    formatWholeAmount(item.requestedAmount),
+  ];
+  return (
+    <TopBar
+      title={companyName}
+      subtitle={subtitleParts.join(' · ')}
+      actions={
+        openNextItem && <IconButton icon="skip-forward" label={t('skipToNextItem')} onPress={openNextItem} />
+      }
+    />
+  );
+}
