@@ -1,6 +1,9 @@
 export { NextTaskBadge } from './components/NextTaskBadge';
 export { TaskMenuProvider } from './components/TaskMenuProvider';
+export { TaskReminders } from './components/TaskReminders';
 export { TaskRow } from './components/TaskRow';
 export { getDayStartMs, isOverdue, isToday } from './model/dueDates';
 export { compareByPriority, getTaskTimestamp, listOpenTasks } from './model/ordering';
 export { selectCanManageTasks } from './model/selectors';
+export { AllTasksScreen } from './screens/AllTasksScreen';
+export { TaskFormScreen } from './screens/TaskFormScreen';

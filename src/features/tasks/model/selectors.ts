@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import type { LeadRecord, Stage, TaskRecord } from '../../../shared/api';
+import type { LeadRecord, TaskRecord } from '../../../shared/api';
 import {
   selectCurrentUser,
   selectHasRole,
@@ -8,10 +8,9 @@ import {
   selectTasksById,
   type RootState,
 } from '../../../store';
+import { isClosedStage } from '../../leads';
 import { getDayStartMs } from './dueDates';
 import { getTaskTimestamp, listOpenTasks } from './ordering';
-
-const CLOSED_STAGES: Stage[] = ['won', 'lost', 'client'];
 
 export interface TaskGroup {
   /** The start of the group's day in epoch milliseconds, or `overdue` for all days before today. */
@@ -32,7 +31,7 @@ export const selectNextLeadTask = createSelector([selectLeadTasks], (tasks) => l
 /** Tasks are private, so only the owner's phone can tell that a lead in progress has none. */
 export function selectRequiresNextTask(state: RootState, leadId: string): boolean {
   const lead = selectLeadsById(state).get(leadId);
-  return lead?.ownerId === selectCurrentUser(state).id && !CLOSED_STAGES.includes(lead.stage);
+  return lead?.ownerId === selectCurrentUser(state).id && !isClosedStage(lead.stage);
 }
 
 export const selectOpenTaskGroups = createSelector(

@@ -1,8 +1,74 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LargeTopBar, Screen } from '../../../shared/ui';
+import { formatLongDate, useNow } from '../../../shared/lib';
+import { useStackNavigation } from '../../../shared/navigation';
+import { CreateButton, GroupedList, IconButton, LargeTopBar, Screen } from '../../../shared/ui';
+import { selectHasSynced, useAppSelector } from '../../../store';
+import { FirstSyncGate, useForceSync } from '../../../sync';
+import { VotePromptCard } from '../../committees';
+import { getDayStartMs, selectCanManageTasks, TaskMenuProvider, TaskRow } from '../../tasks';
+import { VisitDraftNotice } from '../../visits';
+import { DaySummary } from '../components/DaySummary';
+import { EmptyDay, ReadOnlyDay } from '../components/EmptyDay';
+import { selectDayPlan } from '../model/dayPlan';
 
 export function TodayScreen(): ReactNode {
-  const { t } = useTranslation('app');
-  return <Screen topBar={<LargeTopBar title={t('tabs.Today')} />}>{null}</Screen>;
+  const { t } = useTranslation(['today', 'app', 'tasks']);
+  const { navigate } = useStackNavigation();
+  const forceSync = useForceSync();
+  const now = useNow();
+  const plan = useAppSelector((state) => selectDayPlan(state, getDayStartMs(now)));
+  const canManageTasks = useAppSelector(selectCanManageTasks);
+  const hasSynced = useAppSelector(selectHasSynced);
+  const sections = useMemo(
+    () => (canManageTasks ? [{ key: 'tasks', items: plan.tasks }] : []),
+    [canManageTasks, plan.tasks],
+  );
+  // The empty state has its own button to add a task.
+  const isEmpty = hasSynced && plan.tasks.length === 0;
+
+  return (
+    <Screen
+      topBar={
+        <LargeTopBar
+          eyebrow={formatLongDate(now)}
+          title={t('app:tabs.Today')}
+          actions={
+            canManageTasks && (
+              <IconButton
+                icon="calendar"
+                label={t('tasks:list.title')}
+                onPress={() => navigate('AllTasks')}
+              />
+            )
+          }
+        />
+      }
+      floatingButton={
+        canManageTasks &&
+        !isEmpty && <CreateButton label={t('addTask')} onPress={() => navigate('TaskForm', {})} />
+      }
+    >
+      <TaskMenuProvider>
+        <GroupedList
+          sections={sections}
+          getItemKey={(task) => task.id}
+          renderItem={(task) => <TaskRow task={task} showsLead />}
+          onRefresh={forceSync}
+          header={
+            <>
+              {canManageTasks && <DaySummary plan={plan} />}
+              <VotePromptCard />
+              <VisitDraftNotice />
+            </>
+          }
+          empty={
+            <FirstSyncGate>
+              {canManageTasks ? <EmptyDay nextTask={plan.nextTask} /> : <ReadOnlyDay />}
+            </FirstSyncGate>
+          }
+        />
+      </TaskMenuProvider>
+    </Screen>
+  );
 }

@@ -57,6 +57,8 @@ export const errors = {
   committee_not_started: 'This meeting has not started yet.',
   committee_already_started: 'This meeting has already started.',
   committee_has_open_items: 'Withdraw the open items before cancelling this meeting, or reschedule it.',
+  lead_changes_unsent:
+    'This lead has changes that have not synced. Check Pending uploads, then send it again.',
   no_scheduled_committee: 'No meeting is scheduled. Ask a committee secretary to schedule one.',
   minutes_not_available: 'Only a meeting that was held and closed has minutes.',
   voter_marked_absent: 'Someone who has voted cannot be marked absent.',

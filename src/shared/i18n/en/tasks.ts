@@ -43,6 +43,7 @@ export const tasks = {
     titleTooLong: 'Use at most {{maxLength}} characters.',
     priority: 'Priority',
     dueAt: 'Due',
+    shortcutsLabel: 'Quick dates',
     shortcuts: { inOneHour: 'In 1 hour', tomorrow: 'Tomorrow', nextMonday: 'Next week' },
     lead: 'Linked lead',
     reminder: 'Remind me',

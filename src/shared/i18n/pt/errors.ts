@@ -56,6 +56,8 @@ export const errors: typeof english = {
   committee_already_started: 'Esta reunião já começou.',
   committee_has_open_items:
     'Retire de pauta os itens em aberto antes de cancelar esta reunião, ou remarque-a.',
+  lead_changes_unsent:
+    'Este lead tem alterações não sincronizadas. Confira os Envios pendentes e envie de novo.',
   no_scheduled_committee: 'Não há reunião agendada. Peça à secretaria do comitê para agendar uma.',
   minutes_not_available: 'Só há ata de reunião realizada e encerrada.',
   voter_marked_absent: 'Quem já votou não pode ser marcado como ausente.',

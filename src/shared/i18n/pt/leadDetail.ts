@@ -1,3 +1,92 @@
 import type { leadDetail as english } from '../en/leadDetail';
 
-export const leadDetail: typeof english = {};
+export const leadDetail: typeof english = {
+  title: 'Lead',
+  unknownUser: 'Usuário desconhecido',
+  callNotStarted: 'A ligação não foi iniciada. O número é {{phone}}.',
+  header: {
+    requested: 'Solicitado · {{product}}',
+    stage: 'Etapa: {{stageName}}',
+    progress: 'Etapa {{stepNumber}} de {{stepCount}} do funil',
+  },
+  actions: {
+    call: 'Ligar',
+    newVisit: 'Nova visita',
+    newTask: 'Nova tarefa',
+    attach: 'Anexar',
+    edit: 'Editar lead',
+    delete: 'Excluir lead',
+  },
+  details: { noContact: 'Nenhum contato informado', owner: 'Responsável: {{ownerName}}' },
+  outcome: {
+    lost: 'Motivo da perda: {{reason}}',
+    wonByOwner: 'Marcado como ganho pelo responsável em {{date}}, e não por decisão do comitê.',
+    approved: 'O comitê aprovou {{amount}}.',
+    showTerms: 'Ver condições',
+    termsTitle: 'Condições aprovadas',
+  },
+  lock: {
+    scheduled: 'Na pauta de {{date}}, às {{time}}.',
+    inSession: 'Na pauta da reunião em andamento.',
+    decided: 'Este lead fica bloqueado até o encerramento da reunião.',
+  },
+  syncFailure: {
+    creation: 'Este lead está apenas neste celular. {{reason}}',
+    update: 'Sua alteração neste lead não foi sincronizada. {{reason}}',
+    review: 'Revisar em Envios pendentes',
+  },
+  tabsLabel: 'Seções do lead',
+  tabs: { activity: 'Atividade', documents: 'Documentos', committee: 'Comitê' },
+  activity: {
+    openTasks: 'Suas tarefas',
+    history: 'Histórico',
+    stageChange: 'De {{fromStage}} para {{toStage}}',
+    emptyTitle: 'Nenhuma atividade ainda',
+    emptyMessage: 'Visitas, tarefas e mudanças de etapa aparecem aqui.',
+    planNextStep: 'Planejar ação',
+  },
+  dossier: {
+    title: 'Dossiê',
+    progress: '{{presentCount}} de {{totalCount}}',
+    missing: 'Falta',
+    optionalHint:
+      'O lead pode ir ao comitê com itens faltando. O score depende de uma demonstração financeira.',
+    parts: {
+      statements: 'Demonstrações financeiras',
+      visits: 'Relatórios de visita',
+      media: 'Fotos e vídeos',
+      registration: 'Documentos cadastrais',
+      financials: 'Documentos financeiros',
+      guarantee: 'Garantias',
+      contract: 'Contratos',
+    },
+  },
+  committee: { meeting: 'Reunião de {{date}}', openItem: 'Abrir dossiê', history: 'Histórico no comitê' },
+  send: {
+    action: 'Enviar ao comitê',
+    offline: 'Conecte-se para enviar ao comitê.',
+    nextMeeting: 'Próxima reunião: {{scheduledAt}}',
+    title: 'Enviar ao comitê?',
+    message:
+      '{{name}} entra na pauta de {{date}}, às {{time}}. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados enquanto o lead estiver no comitê.',
+    confirm: 'Enviar',
+    done: 'Enviado ao comitê',
+    doneWithDate: 'Enviado para a reunião de {{date}}, às {{time}}',
+  },
+  withdrawal: { action: 'Retirar do comitê', offline: 'Conecte-se para retirar da pauta.' },
+  deletion: {
+    title: 'Excluir este lead?',
+    message: 'O lead “{{name}}” será excluído para todos. Não é possível desfazer.',
+    messageWithChildren:
+      'O lead “{{name}}” será excluído para todos, e com ele: {{children}}. Não é possível desfazer.',
+    visits_one: '{{count}} visita',
+    visits_other: '{{count}} visitas',
+    documents_one: '{{count}} documento',
+    documents_other: '{{count}} documentos',
+    statements_one: '{{count}} demonstração financeira',
+    statements_other: '{{count}} demonstrações financeiras',
+    tasks_one: '{{count}} tarefa',
+    tasks_other: '{{count}} tarefas',
+    done: 'Lead excluído',
+  },
+};

@@ -48,6 +48,7 @@ export const tasks: typeof english = {
     titleTooLong: 'Use no máximo {{maxLength}} caracteres.',
     priority: 'Prioridade',
     dueAt: 'Prazo',
+    shortcutsLabel: 'Atalhos de data',
     shortcuts: { inOneHour: 'Em 1 hora', tomorrow: 'Amanhã', nextMonday: 'Próxima semana' },
     lead: 'Lead vinculado',
     reminder: 'Lembrete',

@@ -1,0 +1,29 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StageChangeRecord } from '../../../../shared/api';
+import { formatRelativeDateTime } from '../../../../shared/lib';
+import { IconCircle, ListItem } from '../../../../shared/ui';
+import { STAGE_TONES } from '../../../leads';
+import { useUserName } from '../../hooks/useUserName';
+
+interface StageChangeRowProps {
+  stageChange: StageChangeRecord;
+}
+
+export const StageChangeRow = memo(function StageChangeRow({ stageChange }: StageChangeRowProps): ReactNode {
+  const { t } = useTranslation(['leadDetail', 'leads']);
+  const { fromStage, toStage, lostReason, changedBy, changedAt } = stageChange;
+  const userName = useUserName(changedBy);
+  const attribution = `${formatRelativeDateTime(changedAt)} · ${userName}`;
+
+  return (
+    <ListItem
+      title={t('activity.stageChange', {
+        fromStage: t(`leads:stages.${fromStage}`),
+        toStage: t(`leads:stages.${toStage}`),
+      })}
+      subtitle={lostReason ? `${attribution}\n${lostReason}` : attribution}
+      leading={<IconCircle icon="flag" size="small" tone={STAGE_TONES[toStage]} />}
+    />
+  );
+});

@@ -1,0 +1,43 @@
+import { buildRequest, createLocalError, type CommitteeRecord } from '../../../shared/api';
+import {
+  findRelatedEntries,
+  isInEffect,
+  isRecordEntry,
+  selectCommitteesById,
+  selectEntries,
+  type AppThunk,
+  type RootState,
+} from '../../../store';
+import { forceSync, sendOnlineWrite, syncRecords } from '../../../sync';
+import { getDayStartMs } from '../../tasks';
+
+/** Predicts the server's choice: the earliest meeting still scheduled for today or later. */
+export function selectNextCommittee(state: RootState, now: Date): CommitteeRecord | undefined {
+  const todayStartMs = getDayStartMs(now);
+  return [...selectCommitteesById(state).values()]
+    .filter(({ status, scheduledAt }) => status === 'scheduled' && Date.parse(scheduledAt) >= todayStartMs)
+    .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt))[0];
+}
+
+/** Resolves with the meeting that the server chose, or undefined if it has not reached this phone yet. */
+export function sendToCommittee(leadId: string): AppThunk<Promise<CommitteeRecord | undefined>> {
+  return async (dispatch, getState) => {
+    // Sending copies and locks the lead's figures, so an edit that arrived later would be refused.
+    if (selectHasUnsentChanges(getState(), leadId)) {
+      await dispatch(forceSync());
+    }
+    if (selectHasUnsentChanges(getState(), leadId)) {
+      throw createLocalError('lead_changes_unsent');
+    }
+
+    const request = buildRequest('post', '/agenda-items', { body: { leadId } });
+    const item = await dispatch(sendOnlineWrite('agendaItems', request));
+    await dispatch(syncRecords());
+    return selectCommitteesById(getState()).get(item.committeeId);
+  };
+}
+
+/** Files do not count: they join the dossier whenever their upload finishes. */
+function selectHasUnsentChanges(state: RootState, leadId: string): boolean {
+  return findRelatedEntries(selectEntries(state), [leadId]).filter(isRecordEntry).some(isInEffect);
+}

@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../../shared/navigation';
+import { IconButton, MissingRecordScreen, Screen, TopBar } from '../../../shared/ui';
+import { selectCurrentUser, selectLeadsById, useAppSelector } from '../../../store';
+import { canEditLeads } from '../../leads';
+import { SendFooter } from '../components/committee/SendFooter';
+import { WithdrawFooter } from '../components/committee/WithdrawFooter';
+import { LeadContent, type LeadContentProps } from '../components/LeadContent';
+import { LeadMenu } from '../components/LeadMenu';
+import { selectOpenItem } from '../model/agendaItems';
+import { selectWithdrawalPermission } from '../model/withdrawal';
+
+export function LeadDetailScreen({ navigation, route }: ScreenProps<'LeadDetail'>): ReactNode {
+  const { t } = useTranslation('leadDetail');
+  const { leadId, tab = 'activity' } = route.params;
+  const lead = useAppSelector((state) => selectLeadsById(state).get(leadId));
+
+  if (!lead) {
+    return <MissingRecordScreen title={t('title')} />;
+  }
+  return (
+    <LeadScreen lead={lead} tab={tab} onTabChange={(nextTab) => navigation.setParams({ tab: nextTab })} />
+  );
+}
+
+function LeadScreen({ lead, tab, onTabChange }: LeadContentProps): ReactNode {
+  const { t } = useTranslation(['leadDetail', 'common']);
+  const canEdit = canEditLeads(useAppSelector(selectCurrentUser));
+  const openItem = useAppSelector((state) => selectOpenItem(state, lead.id));
+  const withdrawalPermission = useAppSelector(
+    (state) => openItem && selectWithdrawalPermission(state, openItem),
+  );
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+
+  function renderFooter(): ReactNode {
+    if (openItem) {
+      return withdrawalPermission !== 'denied' && <WithdrawFooter item={openItem} />;
+    }
+    return canEdit && !lead.isLocked && <SendFooter lead={lead} onSent={() => onTabChange('committee')} />;
+  }
+
+  const menuButton = (
+    <IconButton
+      icon="more-horizontal"
+      label={t('common:moreActions')}
+      onPress={() => setIsMenuVisible(true)}
+    />
+  );
+  return (
+    <Screen topBar={<TopBar title={t('title')} actions={canEdit && menuButton} />} footer={renderFooter()}>
+      <LeadContent lead={lead} tab={tab} onTabChange={onTabChange} />
+      <LeadMenu lead={lead} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
+    </Screen>
+  );
+}
