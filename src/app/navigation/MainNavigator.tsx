@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { AgendaItemScreen } from '../../features/committees';
+import { AgendaItemScreen, MeetingProvider, MeetingScreen } from '../../features/committees';
 import { DocumentFormScreen } from '../../features/documents';
 import { LeadDetailScreen } from '../../features/lead-detail';
 import { LeadFormScreen, SearchScreen } from '../../features/leads';
@@ -15,20 +15,23 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function MainNavigator(): ReactNode {
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Search" component={SearchScreen} />
-        <Stack.Screen name="LeadForm" component={LeadFormScreen} />
-        <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
-        <Stack.Screen name="AllTasks" component={AllTasksScreen} />
-        <Stack.Screen name="TaskForm" component={TaskFormScreen} />
-        <Stack.Screen name="VisitForm" component={VisitFormScreen} getId={({ params }) => params.leadId} />
-        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
-        <Stack.Screen name="VisitCorrection" component={VisitCorrectionScreen} />
-        <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
-        <Stack.Screen name="StatementForm" component={StatementFormScreen} />
-        <Stack.Screen name="AgendaItem" component={AgendaItemScreen} />
-      </Stack.Navigator>
+      <MeetingProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Search" component={SearchScreen} />
+          <Stack.Screen name="LeadForm" component={LeadFormScreen} />
+          <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
+          <Stack.Screen name="AllTasks" component={AllTasksScreen} />
+          <Stack.Screen name="TaskForm" component={TaskFormScreen} />
+          <Stack.Screen name="VisitForm" component={VisitFormScreen} getId={({ params }) => params.leadId} />
+          <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+          <Stack.Screen name="VisitCorrection" component={VisitCorrectionScreen} />
+          <Stack.Screen name="DocumentForm" component={DocumentFormScreen} />
+          <Stack.Screen name="StatementForm" component={StatementFormScreen} />
+          <Stack.Screen name="AgendaItem" component={AgendaItemScreen} />
+          <Stack.Screen name="Meeting" component={MeetingScreen} />
+        </Stack.Navigator>
+      </MeetingProvider>
       <TaskReminders />
     </>
   );

@@ -5,3 +5,6 @@ export { DecisionSummary } from './components/voting/DecisionSummary';
 export { TallyBar } from './components/voting/TallyBar';
 export { VotePromptCard } from './components/VotePromptCard';
 export { useWithdrawItem } from './hooks/useItemActions';
+export { MeetingProvider } from './components/MeetingProvider';
+export { selectDraftCommitteeIds } from './model/unsentWork';
+export { MeetingScreen } from './screens/MeetingScreen';

@@ -1,11 +1,13 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { buildRequest, type AgendaItemRecord, type Decision } from '../../../shared/api';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { buildRequest, type AgendaItemRecord, type Decision, type LeadRecord } from '../../../shared/api';
 import {
   selectAgendaItemsById,
   selectCommitteeAgendaItems,
   selectCommitteesById,
   selectCurrentUser,
+  selectLeadsById,
   type AppThunk,
+  type RootState,
 } from '../../../store';
 import { sendOnlineWrite, syncRecords } from '../../../sync';
 import { getVoteRestriction } from './voting';
@@ -20,7 +22,22 @@ export interface AgendaSummary {
   approvedAmount: number;
 }
 
-export const selectAgenda = createSelector([selectCommitteeAgendaItems], sortByOrder);
+/** The server refreshes an item's copy of the name only at the freeze, so until then the lead's is newer. */
+const applyLeadName = weakMapMemoize((item: AgendaItemRecord, lead: LeadRecord | undefined) =>
+  lead && item.status === 'open' && item.frozenAt === null
+    ? { ...item, companyName: lead.companyName }
+    : item,
+);
+
+export function selectAgendaItem(state: RootState, itemId: string): AgendaItemRecord | undefined {
+  const item = selectAgendaItemsById(state).get(itemId);
+  return item && applyLeadName(item, selectLeadsById(state).get(item.leadId));
+}
+
+export const selectAgenda = createSelector(
+  [selectCommitteeAgendaItems, selectLeadsById],
+  (items, leadsById) => sortByOrder(items).map((item) => applyLeadName(item, leadsById.get(item.leadId))),
+);
 
 export const selectAgendaSummary = createSelector([selectCommitteeAgendaItems], summarizeAgenda);
 

@@ -3,7 +3,7 @@ import type { CommitteeRecord, Quorum } from '../../../shared/api';
 import { selectOrganization, selectUsersById, type RootState } from '../../../store';
 
 /** Mirrors the server's rule, so that the quorum follows attendance before the server has answered. */
-export const selectAttendanceQuorum = createSelector(
+const selectAttendanceQuorum = createSelector(
   [selectUsersById, selectOrganization, (_state: RootState, attendeeIds: string[]) => attendeeIds],
   (usersById, organization, attendeeIds): Quorum => {
     const voters = [...usersById.values()].filter((user) => user.isActive && user.canVote);

@@ -60,6 +60,8 @@ export const errors = {
   lead_changes_unsent:
     'This lead has changes that have not synced. Check Pending uploads, then send it again.',
   no_scheduled_committee: 'No meeting is scheduled. Ask a committee secretary to schedule one.',
+  minutes_not_stored:
+    'The meeting is still open because the latest minutes were not saved. Check the minutes and your connection.',
   minutes_not_available: 'Only a meeting that was held and closed has minutes.',
   voter_marked_absent: 'Someone who has voted cannot be marked absent.',
   lead_already_in_committee: "This lead is already on a meeting's agenda.",

@@ -36,6 +36,7 @@ export const meeting = {
   },
   attendance: {
     title: 'Attendance · {{present}} of {{total}}',
+    closedTitle: 'Attendance · {{present}}',
     quorum: 'Voters present: {{presentCount}}. Needed for quorum: {{requiredCount}}.',
     hint: 'Tap each person who is present. Only they can vote.',
     nonVoter: 'No vote',
@@ -51,6 +52,7 @@ export const meeting = {
     pendingEvaluation: 'Pending evaluation',
     monthlyRate: '{{rate}}\u00A0a\u00A0month',
     noVotes: 'No votes yet',
+    allVoted: 'Everyone has voted',
     awaitedVoters: 'Yet to vote: {{names}}',
     emptyTitle: 'Nothing on the agenda',
     emptyMessage: 'Leads appear here when an agent sends them to committee before the meeting starts.',
@@ -140,6 +142,7 @@ export const meeting = {
     attachTitle: 'Attach this file?',
     attachMessage: '{{fileName}} becomes part of the meeting record and cannot be removed.',
     attached: 'File attached',
+    opening: 'Opening…',
     share: 'Share {{name}}',
   },
 };

@@ -59,6 +59,8 @@ export const errors: typeof english = {
   lead_changes_unsent:
     'Este lead tem alterações não sincronizadas. Confira os Envios pendentes e envie de novo.',
   no_scheduled_committee: 'Não há reunião agendada. Peça à secretaria do comitê para agendar uma.',
+  minutes_not_stored:
+    'A reunião continua aberta porque a última versão da ata não foi salva. Verifique a ata e sua conexão.',
   minutes_not_available: 'Só há ata de reunião realizada e encerrada.',
   voter_marked_absent: 'Quem já votou não pode ser marcado como ausente.',
   lead_already_in_committee: 'Este lead já está na pauta de uma reunião.',

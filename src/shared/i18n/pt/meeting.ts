@@ -40,6 +40,7 @@ export const meeting: typeof english = {
   },
   attendance: {
     title: 'Presença · {{present}} de {{total}}',
+    closedTitle: 'Presença · {{present}}',
     quorum: 'Votantes presentes: {{presentCount}}. Quórum mínimo: {{requiredCount}}.',
     hint: 'Toque em quem está presente. Só os presentes votam.',
     nonVoter: 'Não vota',
@@ -55,6 +56,7 @@ export const meeting: typeof english = {
     pendingEvaluation: 'Avaliação pendente',
     monthlyRate: '{{rate}}\u00A0a.m.',
     noVotes: 'Ainda sem votos',
+    allVoted: 'Todos votaram',
     awaitedVoters: 'Falta votar: {{names}}',
     emptyTitle: 'Pauta vazia',
     emptyMessage: 'Os leads enviados ao comitê antes do início da reunião aparecem aqui.',
@@ -143,6 +145,7 @@ export const meeting: typeof english = {
     attachTitle: 'Anexar este arquivo?',
     attachMessage: '{{fileName}} passa a fazer parte do registro da reunião e não pode ser removido.',
     attached: 'Arquivo anexado',
+    opening: 'Abrindo…',
     share: 'Compartilhar {{name}}',
   },
 };

@@ -4,14 +4,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AgendaItemRecord, CommitteeRecord } from '../../../../shared/api';
 import { BottomSheet, Button, showToast } from '../../../../shared/ui';
-import {
-  selectAgendaItemsById,
-  selectCommitteesById,
-  useAppDispatch,
-  useAppSelector,
-} from '../../../../store';
+import { selectCommitteesById, useAppDispatch, useAppSelector } from '../../../../store';
 import { useReopenItem } from '../../hooks/useItemActions';
 import { useSubmission } from '../../hooks/useSubmission';
+import { selectAgendaItem } from '../../model/agenda';
 import { buildDecisionDefaults, buildDecisionSchema } from '../../model/decisionForm';
 import { decideItem } from '../../model/decisions';
 import { selectQuorum } from '../../model/quorum';
@@ -27,7 +23,7 @@ interface SheetProps {
 
 /** Records the decision on an open item. For a decided item, it shows the decision and offers to reopen it. */
 export function DecisionSheet({ itemId, ...sheetProps }: SheetProps & { itemId: string }): ReactNode {
-  const item = useAppSelector((state) => selectAgendaItemsById(state).get(itemId));
+  const item = useAppSelector((state) => selectAgendaItem(state, itemId));
   const committee = useAppSelector((state) => item && selectCommitteesById(state).get(item.committeeId));
   return (
     item && committee && <ItemDecisionSheet key={itemId} item={item} committee={committee} {...sheetProps} />

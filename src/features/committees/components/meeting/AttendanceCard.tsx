@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { CommitteeRecord } from '../../../../shared/api';
+import { useThemedStyles, type Theme } from '../../../../shared/theme';
+import { AppText, Card, SectionTitle } from '../../../../shared/ui';
+import { useAppSelector } from '../../../../store';
+import { useAttendance } from '../../hooks/useAttendance';
+import { formatShortName, selectParticipants } from '../../model/attendance';
+import { selectQuorum } from '../../model/quorum';
+import { QuorumBadge } from '../QuorumBadge';
+import { ParticipantTile } from './ParticipantTile';
+
+// Window width, divided by the font scale, that one column needs.
+const COLUMN_WIDTH = 76;
+
+interface AttendanceCardProps {
+  committee: CommitteeRecord;
+  isEditable: boolean;
+}
+
+export function AttendanceCard({ committee, isEditable }: AttendanceCardProps): ReactNode {
+  const { t } = useTranslation('meeting', { keyPrefix: 'attendance' });
+  const styles = useThemedStyles(createStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const { attendeeIds, changeAttendance } = useAttendance(committee);
+  const participants = useAppSelector((state) => selectParticipants(state, committee));
+  const quorum = useAppSelector((state) => selectQuorum(state, { ...committee, attendeeIds }));
+  const columnCount = Math.max(1, Math.floor(width / fontScale / COLUMN_WIDTH));
+  const counts = { present: attendeeIds.length, total: participants.length };
+
+  return (
+    <Card>
+      <SectionTitle
+        variant="card"
+        title={t(committee.status === 'closed' ? 'closedTitle' : 'title', counts)}
+        trailing={<QuorumBadge quorum={quorum} />}
+      />
+      <View style={styles.grid}>
+        {participants.map((user) => (
+          <View key={user.id} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
+            <ParticipantTile
+              user={user}
+              shortName={formatShortName(user, participants)}
+              isPresent={attendeeIds.includes(user.id)}
+              isEditable={isEditable}
+              onChange={(isPresent) => changeAttendance({ userId: user.id, isPresent })}
+            />
+          </View>
+        ))}
+      </View>
+      <AppText variant="secondary" tone="muted" aria-live="polite">
+        {isEditable && attendeeIds.length === 0 ? t('hint') : t('quorum', quorum)}
+      </AppText>
+    </Card>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.sm },
+  });

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CommitteeRecord } from '../../../../shared/api';
+import { formatDate, formatTime } from '../../../../shared/lib';
+import { Notice } from '../../../../shared/ui';
+import { useAppSelector } from '../../../../store';
+import { selectCanReadDeliberations } from '../../model/permissions';
+import { MinutesSection } from '../minutes/MinutesSection';
+import { RecorderCard } from '../recording/RecorderCard';
+import { RecorderNotice } from '../recording/RecorderNotice';
+import { RecordingList } from '../recording/RecordingList';
+import { AgendaSection } from './AgendaSection';
+import { AttendanceCard } from './AttendanceCard';
+import { FileList, MinutesPdfCard } from './MeetingFiles';
+import { MeetingSummaryCard } from './MeetingSummaryCard';
+
+interface MeetingRecordProps {
+  committee: CommitteeRecord;
+  isEditable: boolean;
+}
+
+/** The content of a meeting that is in session or was held. */
+export function MeetingRecord({ committee, isEditable }: MeetingRecordProps): ReactNode {
+  const { t } = useTranslation('meeting');
+  const canReadDeliberations = useAppSelector(selectCanReadDeliberations);
+  const { id, closedAt } = committee;
+  return (
+    <>
+      {isEditable ? (
+        <RecorderCard committeeId={id} />
+      ) : (
+        <>
+          <RecorderNotice committeeId={id} />
+          <MeetingSummaryCard committee={committee} />
+        </>
+      )}
+      {closedAt !== null && canReadDeliberations && <MinutesPdfCard committee={committee} />}
+      <AttendanceCard committee={committee} isEditable={isEditable} />
+      <AgendaSection committee={committee} />
+      <MinutesSection committee={committee} isEditable={isEditable} />
+      {canReadDeliberations && (
+        <>
+          <RecordingList committeeId={id} />
+          <FileList committeeId={id} />
+        </>
+      )}
+      {closedAt !== null && (
+        <Notice
+          tone="neutral"
+          icon="lock"
+          message={t('closedNotice', { date: formatDate(closedAt), time: formatTime(closedAt) })}
+        />
+      )}
+    </>
+  );
+}

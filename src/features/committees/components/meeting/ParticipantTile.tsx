@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { UserRecord } from '../../../../shared/api';
+import { useThemedStyles, type Theme } from '../../../../shared/theme';
+import { AppText, Avatar, IconCircle, Touchable } from '../../../../shared/ui';
+
+interface ParticipantTileProps {
+  user: UserRecord;
+  shortName: string;
+  isPresent: boolean;
+  isEditable: boolean;
+  onChange(isPresent: boolean): void;
+}
+
+export function ParticipantTile({
+  user,
+  shortName,
+  isPresent,
+  isEditable,
+  onChange,
+}: ParticipantTileProps): ReactNode {
+  const { t } = useTranslation('meeting');
+  const styles = useThemedStyles(createStyles);
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={user.name}
+      aria-checked={isPresent}
+      disabled={!isEditable}
+      onPress={() => onChange(!isPresent)}
+      style={styles.tile}
+    >
+      {isPresent ? <IconCircle icon="check" tone="positive" /> : <Avatar name={user.name} tone="neutral" />}
+      <AppText
+        variant="badge"
+        tone={isPresent ? 'default' : 'muted'}
+        isCentered
+        numberOfLines={3}
+        style={styles.name}
+      >
+        {shortName}
+      </AppText>
+      {!user.canVote && (
+        <AppText variant="caption" tone="muted" isCentered>
+          {t('attendance.nonVoter')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const createStyles = ({ spacing }: Theme) =>
+  StyleSheet.create({
+    tile: { alignItems: 'center' },
+    name: { paddingTop: spacing.xs },
+  });
