@@ -4,6 +4,7 @@ import { AgendaItemScreen, MeetingProvider, MeetingScreen } from '../../features
 import { DocumentFormScreen } from '../../features/documents';
 import { LeadDetailScreen } from '../../features/lead-detail';
 import { LeadFormScreen, SearchScreen } from '../../features/leads';
+import { PendingUploadsScreen, SyncBannerProvider } from '../../features/outbox';
 import { StatementFormScreen } from '../../features/scoring';
 import { AllTasksScreen, TaskFormScreen, TaskReminders } from '../../features/tasks';
 import { VisitCorrectionScreen, VisitDetailScreen, VisitFormScreen } from '../../features/visits';
@@ -14,10 +15,11 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function MainNavigator(): ReactNode {
   return (
-    <>
+    <SyncBannerProvider>
       <MeetingProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="PendingUploads" component={PendingUploadsScreen} />
           <Stack.Screen name="Search" component={SearchScreen} />
           <Stack.Screen name="LeadForm" component={LeadFormScreen} />
           <Stack.Screen name="LeadDetail" component={LeadDetailScreen} />
@@ -33,6 +35,6 @@ export function MainNavigator(): ReactNode {
         </Stack.Navigator>
       </MeetingProvider>
       <TaskReminders />
-    </>
+    </SyncBannerProvider>
   );
 }

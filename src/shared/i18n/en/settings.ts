@@ -1,1 +1,47 @@
-export const settings = {};
+export const settings = {
+  groups: { sync: 'Sync', preferences: 'Preferences', about: 'About' },
+  organization: 'Organization',
+  access: 'Your access, set by your admin',
+  roles: {
+    agent: 'Sales agent',
+    member: 'Committee member',
+    secretary: 'Committee secretary',
+    admin: 'Admin',
+  },
+  canVote: 'Can vote',
+  cannotVote: 'No voting right',
+  selected: 'Current',
+  language: { label: 'Language', system: 'Same as the phone', en: 'English', 'pt-BR': 'Português (Brasil)' },
+  appearance: { label: 'Appearance', system: 'Same as the phone', light: 'Light', dark: 'Dark' },
+  webConsole: {
+    title: 'Web console',
+    adminHint: 'Members, lead import and the audit log',
+    analystHint: 'Analyst criteria for agenda items',
+    failed: 'The browser could not be opened. Go to {{url}}',
+  },
+  version: 'Version {{version}}',
+  signOut: {
+    label: 'Sign out',
+    confirmations: {
+      offline: {
+        title: 'Sign out while offline?',
+        message: 'Your data will be cleared from this phone, and you need a connection to sign in again.',
+      },
+      unsentWork: {
+        title: 'Discard your unsent work?',
+        message: 'Unsent changes, drafts and their files will be erased from this phone for good.',
+      },
+    },
+    unsentWork: {
+      title: 'You have unsent work',
+      subtitle: 'It exists only on this phone. Signing out erases it.',
+      reviewUploads: 'Review pending uploads',
+      uploadCount_one: '1 change not sent',
+      uploadCount_other: '{{count}} changes not sent',
+      reviewVisitDraft: 'Finish your visit report',
+      visitDraftCount_one: '1 report not saved',
+      visitDraftCount_other: '{{count}} reports not saved',
+      discard: 'Discard and sign out',
+    },
+  },
+};
