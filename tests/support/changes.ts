@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { LeadUpdate, TaskUpdate } from '../../src/shared/api';
 import type { Change } from '../../src/store';
-import { SAMPLE_JPEG, type FakeFileStore } from './device';
+import { SAMPLE_JPEG } from './device/sampleFiles';
+import type { FakeFileStore } from './device/storage';
 
 type ChangeOf<Op> = Extract<Change, { op: Op }>;
 

@@ -1,0 +1,271 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  buildLeadCreation,
+  buildLeadUpdate,
+  buildTaskCreation,
+  buildVisitChanges,
+} from '../../../../tests/support/changes';
+import { buildLead, buildMediaItem, buildTask, buildVisit } from '../../../../tests/support/records';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+import * as listItemModule from '../../../shared/ui/lists/ListItem';
+import { selectEntries, type Change } from '../../../store';
+import { saveChanges } from '../../../sync';
+
+const MEGABYTE = 1024 ** 2;
+const LEAD = buildLead();
+const VISIT = buildVisit({ leadId: LEAD.id });
+const STORED_PHOTO = buildMediaItem({ parentId: VISIT.id, sizeBytes: 4 * MEGABYTE });
+const VIDEO_UPLOAD: Change = {
+  op: 'uploadMedia',
+  recordId: 'video-id',
+  title: VISIT.purpose,
+  payload: { parentType: 'visit', parentId: VISIT.id, kind: 'video', fileName: 'plant.mp4' },
+  file: { storageName: 'video.mp4', mimeType: 'video/mp4', sizeBytes: 15 * MEGABYTE },
+};
+
+async function renderPendingUploads({ isOffline = false } = {}) {
+  const records = { leads: [LEAD], visits: [VISIT], mediaItems: [STORED_PHOTO] };
+  const app = await renderScreen('PendingUploads', undefined, { isOffline, records });
+  const { fileStore } = app.services;
+  fileStore.writeBytes(fileStore.getUri('video.mp4'), new Uint8Array(1));
+  const queueChanges = (changes: Change[]) => act(() => app.store.dispatch(saveChanges(changes)));
+  return { ...app, queueChanges };
+}
+
+async function pressButton(name: string | RegExp): Promise<void> {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+// An upload that never ends would leave its stall timer running after the test.
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
+describe('the list', () => {
+  it('says that nothing is pending', async () => {
+    await renderPendingUploads();
+
+    expect(screen.getByText('Nothing to send')).toBeOnTheScreen();
+  });
+
+  it('shows a visit and its files as one local row while offline', async () => {
+    const { services, queueChanges } = await renderPendingUploads({ isOffline: true });
+
+    await queueChanges(buildVisitChanges(LEAD.id, services.fileStore, 2));
+
+    expect(screen.getByRole('button', { name: /Plant inspection/ })).toHaveTextContent(
+      /Visit · Metalúrgica Serra Azul · 2 files.*Local/,
+    );
+  });
+
+  it('renders only the first rows of 500 entries', async () => {
+    const { queueChanges } = await renderPendingUploads({ isOffline: true });
+
+    await queueChanges(Array.from({ length: 500 }, () => buildTaskCreation()));
+
+    expect(screen.getAllByText('Call back').length).toBeLessThan(50);
+  });
+
+  it('shows the progress of all the files of a visit', async () => {
+    const { services, queueChanges } = await renderPendingUploads();
+    services.fileUploader.sendRequest = () => new Promise(() => {});
+    await queueChanges([VIDEO_UPLOAD]);
+
+    act(() => services.fileUploader.requests[0]?.onProgress(8 * MEGABYTE, 15 * MEGABYTE));
+
+    expect(screen.getByText('File 2 of 2 · 12 of 19 MB')).toBeOnTheScreen();
+    expect(screen.getByRole('progressbar', { name: 'Uploading Plant inspection' })).toHaveAccessibilityValue({
+      now: 63,
+    });
+  });
+
+  it('renders only the uploading row again on a progress event', async () => {
+    const listItemSpy = jest.spyOn(listItemModule, 'ListItem');
+    const { server, services, queueChanges } = await renderPendingUploads();
+    server.setHandler('POST /leads', () => new Promise(() => {}));
+    services.fileUploader.sendRequest = () => new Promise(() => {});
+    await queueChanges([VIDEO_UPLOAD, buildLeadCreation(), buildTaskCreation()]);
+    listItemSpy.mockClear();
+
+    act(() => services.fileUploader.requests[0]?.onProgress(8 * MEGABYTE, 15 * MEGABYTE));
+
+    expect(listItemSpy.mock.calls.map(([props]) => props.title)).toEqual(['Plant inspection']);
+  });
+});
+
+describe('Sync now', () => {
+  it('sends an entry without waiting for its backoff', async () => {
+    const { server, queueChanges } = await renderPendingUploads();
+    await queueChanges([buildTaskCreation()]);
+    await screen.findByText(/Next attempt at/);
+    server.setResponse('POST /tasks', buildTask());
+
+    await pressButton('Sync now');
+
+    expect(await screen.findByText('Everything is up to date')).toBeOnTheScreen();
+  });
+
+  it('is disabled while offline, and says why', async () => {
+    await renderPendingUploads({ isOffline: true });
+
+    expect(screen.getByRole('button', { name: 'Sync now' })).toBeDisabled();
+    expect(screen.getByText('Connect to sync.')).toBeOnTheScreen();
+  });
+});
+
+describe('a refused entry', () => {
+  async function renderRefusedTask() {
+    const app = await renderPendingUploads();
+    app.server.setError('POST /tasks', 403, { code: 'permission_denied' });
+    await app.queueChanges([buildTaskCreation()]);
+    return app;
+  }
+
+  it("shows as failed with the server's reason", async () => {
+    await renderRefusedTask();
+
+    expect(await screen.findByText('Your role does not allow this action.')).toBeOnTheScreen();
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
+  });
+
+  it('is sent again by Retry', async () => {
+    const { server } = await renderRefusedTask();
+    server.setResponse('POST /tasks', buildTask());
+
+    await pressButton('Retry: Call back');
+
+    expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
+  });
+
+  it.each([
+    { isConfirmed: true, expectedEntryCount: 0 },
+    { isConfirmed: false, expectedEntryCount: 1 },
+  ])(
+    'is discarded only with confirmation (isConfirmed $isConfirmed)',
+    async ({ isConfirmed, expectedEntryCount }) => {
+      const { store, services } = await renderRefusedTask();
+      services.dialogs.isConfirmed = isConfirmed;
+
+      await pressButton('Discard: Call back');
+
+      expect(selectEntries(store.getState())).toHaveLength(expectedEntryCount);
+    },
+  );
+
+  it('stays listed when discarding it cannot be written', async () => {
+    const { services } = await renderRefusedTask();
+    services.keyValueStore.failsWrites = true;
+
+    await pressButton('Discard: Call back');
+
+    expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Discard: Call back' })).toBeOnTheScreen();
+  });
+
+  it('shows its text for copying after its record is gone', async () => {
+    const { server, queueChanges } = await renderPendingUploads();
+    server.setError('PATCH /leads/deleted-lead-id', 404, { code: 'not_found' });
+    await queueChanges([buildLeadUpdate('deleted-lead-id', { version: 1, notes: 'Wants 36 months' })]);
+
+    await pressButton('View contents: Transportes Ipê');
+
+    expect(screen.getByText('Wants 36 months')).toHaveProp('selectable', true);
+  });
+
+  it('shares its file', async () => {
+    const { services, queueChanges } = await renderPendingUploads();
+    const body = JSON.stringify({ code: 'video_too_long', message: '' });
+    services.fileUploader.sendRequest = async () => ({ status: 422, body });
+    await queueChanges([VIDEO_UPLOAD]);
+    await pressButton('View contents: Plant inspection');
+
+    await pressButton('Share plant.mp4');
+
+    expect(services.fileViewer.sharedFiles).toEqual([
+      {
+        source: { uri: services.fileStore.getUri('video.mp4') },
+        fileName: 'plant.mp4',
+        mimeType: 'video/mp4',
+      },
+    ]);
+  });
+});
+
+it('closes the details of an upload once it is sent', async () => {
+  const { server, services, queueChanges } = await renderPendingUploads({ isOffline: true });
+  server.setResponse('POST /tasks', buildTask());
+  await queueChanges([buildTaskCreation()]);
+  await pressButton(/Call back/);
+  const sheetHeading = screen.getByRole('heading', { name: 'Call back' });
+
+  await act(async () => services.networkMonitor.setOnline(true));
+
+  await waitFor(() => expect(sheetHeading).not.toBeOnTheScreen());
+});
+
+describe('a duplicate document number', () => {
+  const DUPLICATE_ERROR = { code: 'duplicate_document_number', currentRecord: LEAD };
+
+  it('links to the lead that has the number', async () => {
+    const { server, navigation, queueChanges } = await renderPendingUploads();
+    server.setError('POST /leads', 409, DUPLICATE_ERROR);
+    await queueChanges([buildLeadCreation()]);
+
+    await pressButton(/Open Metalúrgica Serra Azul/);
+
+    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'LeadDetail', params: { leadId: LEAD.id } });
+  });
+
+  it('says what moves and what is discarded before moving the queued work', async () => {
+    const { server, services, queueChanges } = await renderPendingUploads();
+    const leadCreation = buildLeadCreation();
+    server.setError('POST /leads', 409, DUPLICATE_ERROR);
+    services.dialogs.isConfirmed = false;
+    await queueChanges([leadCreation, buildTaskCreation({ leadId: leadCreation.recordId })]);
+
+    await pressButton('Move my work to that lead');
+
+    expect(services.dialogs.requests[0]?.message).toMatch(
+      /This moves: 1\stask\. .*“Transportes Ipê”, is discarded/,
+    );
+  });
+});
+
+describe('work whose lead was deleted', () => {
+  async function openMoveSheet(otherChanges: Change[] = []) {
+    const app = await renderPendingUploads();
+    app.server.setError('POST /tasks', 404, { code: 'not_found' });
+    await app.queueChanges([buildTaskCreation({ leadId: 'deleted-lead-id' }), ...otherChanges]);
+    await pressButton('Move to another lead: Call back');
+    return app;
+  }
+
+  it('is sent under the lead that the user chooses', async () => {
+    const { server } = await openMoveSheet();
+    server.setResponse('POST /tasks', buildTask());
+    await pressButton(/^Move to:/);
+    await pressButton(/Metalúrgica Serra Azul/);
+
+    await pressButton('Move');
+
+    expect(await screen.findByText('Nothing to send')).toBeOnTheScreen();
+    expect(server.listRequestBodies('POST /tasks').at(-1)).toMatchObject({ leadId: LEAD.id });
+  });
+
+  it('asks for a lead before moving', async () => {
+    await openMoveSheet();
+
+    await pressButton('Move');
+
+    expect(screen.getByText('Choose the lead that receives this work.')).toBeOnTheScreen();
+  });
+
+  it('warns that an edit of the deleted lead does not move', async () => {
+    await openMoveSheet([buildLeadUpdate('deleted-lead-id', { version: 1, notes: 'Wants 36 months' })]);
+
+    expect(screen.getByText(/Your unsent edit to the deleted lead will be discarded/)).toBeOnTheScreen();
+  });
+});
