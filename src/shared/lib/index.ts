@@ -9,6 +9,6 @@ export {
   formatWeekday,
 } from './dates';
 export { extractInitials } from './initials';
-export { formatDecimal, formatFileSize, formatNumber, formatPercent } from './numbers';
+export { formatBasisPoints, formatDecimal, formatFileSize, formatNumber, formatPercent } from './numbers';
 export { buildTextSchema } from './textSchema';
 export { useNow } from './useNow';

@@ -36,6 +36,11 @@ export function formatPercent(ratio: number, fractionDigits = 1): string {
   return `${formatDecimal(ratio * 100, fractionDigits)}%`;
 }
 
+/** Formats 185 as "1,85%". */
+export function formatBasisPoints(basisPoints: number): string {
+  return `${formatDecimal(basisPoints / 100)}%`;
+}
+
 export function formatFileSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / BYTES_PER_KILOBYTE);
   if (kilobytes < 1000) {

@@ -44,7 +44,7 @@ export { ListItem } from './lists/ListItem';
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';
 export { SheetRows } from './overlays/SheetBody';
-export { showToast, ToastHost } from './overlays/ToastHost';
+export { showErrorToast, showToast, ToastHost } from './overlays/ToastHost';
 export { useConfirmation } from './overlays/useConfirmation';
 
 export { AppText, type TextTone } from './primitives/AppText';

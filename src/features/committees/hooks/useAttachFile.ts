@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { describeError } from '../../../shared/api';
-import { showToast, useConfirmation } from '../../../shared/ui';
+import { showErrorToast, showToast, useConfirmation } from '../../../shared/ui';
 import { useAppDispatch } from '../../../store';
 import { deleteUnqueuedFile, useFilePicker, type ImportedFile } from '../../media';
 import { attachFile } from '../model/attachments';
@@ -35,7 +34,7 @@ export function useAttachFile(committeeId: string): () => Promise<void> {
         await confirmAttachment(importedFile);
       }
     } catch (error) {
-      showToast({ message: describeError(error), tone: 'negative' });
+      showErrorToast(error);
     }
   };
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
-import { describeError, type CommitteeRecord } from '../../../shared/api';
+import type { CommitteeRecord } from '../../../shared/api';
 import { SerialQueue } from '../../../shared/async/SerialQueue';
-import { showToast } from '../../../shared/ui';
+import { showErrorToast } from '../../../shared/ui';
 import { useAppDispatch } from '../../../store';
 import { applyAttendanceChange, saveAttendanceChange, type AttendanceChange } from '../model/attendance';
 
@@ -26,7 +26,7 @@ export function useAttendance(committee: CommitteeRecord): Attendance {
     try {
       await queue.runTask(() => dispatch(saveAttendanceChange(committee.id, change)));
     } catch (error) {
-      showToast({ message: describeError(error), tone: 'negative' });
+      showErrorToast(error);
     } finally {
       setPendingChanges((changes) => changes.filter((pendingChange) => pendingChange !== change));
     }

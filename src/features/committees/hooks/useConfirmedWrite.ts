@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { describeError } from '../../../shared/api';
-import { showToast, useConfirmation } from '../../../shared/ui';
+import { showErrorToast, showToast, useConfirmation } from '../../../shared/ui';
 import { useAppDispatch, type AppThunk } from '../../../store';
 
 interface ConfirmedWrite {
@@ -31,7 +30,7 @@ export function useConfirmedWrite(): ConfirmedWriter {
         showToast({ message: successMessage });
       }
     } catch (error) {
-      showToast({ message: describeError(error), tone: 'negative' });
+      showErrorToast(error);
     } finally {
       setIsPending(false);
     }

@@ -64,6 +64,13 @@ export function selectMinutesRefusal(state: RootState, committeeId: string): Err
   return selectMinutesEntries(state, committeeId).find((entry) => !isInEffect(entry))?.lastError ?? null;
 }
 
+/** Leaves out a draft that is too long, or that follows a refusal which waits for the user. */
+export function selectQueueableDrafts(state: RootState): MinutesDraft[] {
+  return selectMinutesDrafts(state).filter(
+    ({ committeeId, text }) => text.length <= MAX_MINUTES_LENGTH && !selectMinutesRefusal(state, committeeId),
+  );
+}
+
 export function editMinutes(committee: CommitteeRecord, text: string): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectMinutesDraft(getState(), committee.id);
@@ -71,11 +78,13 @@ export function editMinutes(committee: CommitteeRecord, text: string): AppThunk<
   };
 }
 
-/** Moves the draft to the outbox, unless it is too long or an earlier refusal waits for the user. */
+/** Moves the meeting's draft to the outbox. */
 export function queueMinutes(committeeId: string): AppThunk {
   return async (dispatch, getState) => {
-    const draft = selectMinutesDraft(getState(), committeeId);
-    if (!draft || draft.text.length > MAX_MINUTES_LENGTH || selectMinutesRefusal(getState(), committeeId)) {
+    const draft = selectQueueableDrafts(getState()).find(
+      (candidate) => candidate.committeeId === committeeId,
+    );
+    if (!draft) {
       return;
     }
     // When someone else has changed the text, the stale `baseVersion` makes the server report the conflict.

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 const MAX_RATE_BASIS_POINTS = 100_00;
 const MAX_TERM_MONTHS = 600;
-const DATE_FORMATS = ['DD/MM/YYYY', 'D/M/YYYY', 'DD/MM/YY', 'D/M/YY', 'D/MM/YYYY', 'YYYY/MM/DD'];
+const DATE_FORMATS = ['D/M/YYYY', 'D/M/YY', 'YYYY/M/D'];
 
 /** Converts "1,85", "1.85" or "1,85% a.m." to basis points. Returns null unless it is a rate up to 100%. */
 export function parseMonthlyRate(text: string): number | null {
@@ -22,7 +22,9 @@ export function parseTermMonths(text: string): number | null {
 
 /** Converts a day-first or ISO 8601 date to YYYY-MM-DD. Returns null if it is invalid or in the past. */
 export function parseValidUntil(text: string): string | null {
-  const date = moment(text.trim().replace(/[.-]/g, '/'), DATE_FORMATS, true);
+  // Strict parsing of D and M refuses a leading zero.
+  const normalizedText = text.trim().replace(/[.-]/g, '/').replace(/\b0/g, '');
+  const date = moment(normalizedText, DATE_FORMATS, true);
   return date.isSameOrAfter(moment(), 'day') ? date.format('YYYY-MM-DD') : null;
 }
 

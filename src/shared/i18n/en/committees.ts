@@ -26,6 +26,7 @@ export const committees = {
     upcomingTitle: 'No meetings scheduled',
     upcomingMessage: 'Meetings appear here once a committee secretary schedules them.',
     secretaryMessage: 'Agents can send leads to committee only when a meeting is scheduled.',
+    newMeeting: 'New meeting',
     pastTitle: 'No past meetings',
     pastMessage: 'Closed and cancelled meetings are kept here, with their decisions.',
   },

@@ -22,12 +22,12 @@ export const recording = {
     interrupted: 'A call or another app stopped the recording. The audio so far is kept; resume when ready.',
     failed: 'This phone could not record. End any call, check that there is free space, and try again.',
     meetingClosed:
-      'Another secretary closed the meeting, so recording stopped. The last part stays on this phone, where you can play or share it.',
+      'Another secretary closed the meeting, so recording stopped. Audio not yet uploaded stays on this phone, where you can play or share it.',
   },
   part: 'Part {{number}}',
-  partDetails: 'Started {{time}} · {{duration}}',
-  truncatedPartDetails: 'Started {{time}} · cut off, may not play',
-  uploadTitle: '{{date}}, {{time}}',
+  partDetails: 'At {{time}} · length {{duration}}',
+  truncatedPartDetails: 'At {{time}} · cut off, may not play',
+  uploadTitle: 'Recording of {{date}}, {{time}}',
   fileName: 'recording-{{timestamp}}.{{extension}}',
   player: {
     play: 'Play',

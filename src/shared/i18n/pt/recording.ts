@@ -24,12 +24,12 @@ export const recording: typeof english = {
       'Uma ligação ou outro app interrompeu a gravação. O áudio até aqui foi guardado; retome quando quiser.',
     failed: 'Não foi possível gravar. Encerre qualquer ligação, verifique o espaço livre e tente de novo.',
     meetingClosed:
-      'Outra pessoa da secretaria encerrou a reunião e a gravação parou. A última parte fica neste celular, onde você pode ouvir ou compartilhar.',
+      'Outra pessoa da secretaria encerrou a reunião e a gravação parou. O áudio ainda não enviado fica neste celular, onde você pode ouvir ou compartilhar.',
   },
   part: 'Parte {{number}}',
-  partDetails: 'Início às {{time}} · {{duration}}',
-  truncatedPartDetails: 'Início às {{time}} · interrompida, pode não tocar',
-  uploadTitle: '{{date}}, {{time}}',
+  partDetails: 'Às {{time}} · duração {{duration}}',
+  truncatedPartDetails: 'Às {{time}} · cortada, pode não tocar',
+  uploadTitle: 'Gravação de {{date}}, {{time}}',
   fileName: 'gravacao-{{timestamp}}.{{extension}}',
   player: {
     play: 'Reproduzir',

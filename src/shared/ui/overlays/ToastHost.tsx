@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
+import { describeError } from '../../api';
 import { useTheme } from '../../theme';
 import { ToastCard, type ToastContent } from './ToastCard';
 
@@ -21,6 +22,10 @@ const TOAST_CONFIG: ToastConfig = {
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({ props: content, visibilityTime: content.action ? VISIBILITY_WITH_ACTION_MS : VISIBILITY_MS });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: describeError(error), tone: 'negative' });
 }
 
 /** Mount one after the navigator, and one in each native modal. The last one mounted shows the toasts. */

@@ -27,6 +27,15 @@ export function DecisionFields({ control, item, quorum }: DecisionFieldsProps): 
   return (
     <>
       <FormChipGroup control={control} name="decision" label={t('decision.outcome')} options={options} />
+      {(decision === 'rejected' || decision === 'postponed') && (
+        <FormTextField
+          control={control}
+          name="reason"
+          label={t(`decision.reasonLabels.${decision}`)}
+          hint={t('decision.reasonHint')}
+          multiline
+        />
+      )}
       {justificationCause && (
         <>
           <Notice tone="warning" message={t(`decision.justificationCauses.${justificationCause}`)} />
@@ -39,15 +48,6 @@ export function DecisionFields({ control, item, quorum }: DecisionFieldsProps): 
         </>
       )}
       {decision === 'approved' && <TermsFields control={control} requestedAmount={item.requestedAmount} />}
-      {(decision === 'rejected' || decision === 'postponed') && (
-        <FormTextField
-          control={control}
-          name="reason"
-          label={t(`decision.reasonLabels.${decision}`)}
-          hint={t('decision.reasonHint')}
-          multiline
-        />
-      )}
     </>
   );
 }

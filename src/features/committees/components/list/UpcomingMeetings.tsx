@@ -56,7 +56,7 @@ export function UpcomingMeetings({ onSchedule }: { onSchedule(): void }): ReactN
             title={t('empty.upcomingTitle')}
             message={t(isSecretary ? 'empty.secretaryMessage' : 'empty.upcomingMessage')}
             action={
-              isSecretary ? { label: t('schedule.submit'), icon: 'plus', onPress: onSchedule } : undefined
+              isSecretary ? { label: t('empty.newMeeting'), icon: 'plus', onPress: onSchedule } : undefined
             }
           />
         </FirstSyncGate>

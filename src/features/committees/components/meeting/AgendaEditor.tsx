@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { describeError, type AgendaItemRecord } from '../../../../shared/api';
+import type { AgendaItemRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
-import { Button, IconButton, ListGroup, ListItem, showToast, TextCircle } from '../../../../shared/ui';
+import { Button, IconButton, ListGroup, ListItem, showErrorToast, TextCircle } from '../../../../shared/ui';
 import { selectCanSendRequests, useAppDispatch, useAppSelector } from '../../../../store';
 import { useReopenItem, useWithdrawItem } from '../../hooks/useItemActions';
 import { moveItem } from '../../model/agenda';
@@ -22,7 +22,7 @@ export function AgendaEditor({ items }: { items: AgendaItemRecord[] }): ReactNod
     try {
       await dispatch(moveItem(item, item.order + offset));
     } catch (error) {
-      showToast({ message: describeError(error), tone: 'negative' });
+      showErrorToast(error);
     } finally {
       setIsMoving(false);
     }

@@ -2,13 +2,13 @@ import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AgendaItemRecord } from '../../../../shared/api';
-import { formatPercent, formatWholeAmount } from '../../../../shared/lib';
+import { formatBasisPoints, formatWholeAmount } from '../../../../shared/lib';
 import { useStackNavigation } from '../../../../shared/navigation';
 import { ListItem, TextCircle } from '../../../../shared/ui';
+import { countVotes } from '../../model/voting';
 import { AgendaItemStatusBadge } from '../voting/AgendaItemStatusBadge';
+import { TallyBar } from '../voting/TallyBar';
 import { VotingProgress } from './VotingProgress';
-
-const BASIS_POINTS_PER_UNIT = 10_000;
 
 interface AgendaRowProps {
   item: AgendaItemRecord;
@@ -32,23 +32,19 @@ export const AgendaRow = memo(function AgendaRow({ item, isInSession, onDecide }
       onPress={() => navigation.navigate('AgendaItem', { itemId: item.id })}
     >
       {isVotingOpen && <VotingProgress item={item} onDecide={() => onDecide(item.id)} />}
+      {item.status === 'decided' && countVotes(item.tally) > 0 && <TallyBar item={item} />}
     </ListItem>
   );
 });
 
-/** "R$ 3.000.000 · 1,85% a.m. · Score 742". The approved amount replaces the requested one. */
+/** "R$ 2.400.000 · Score 742". Approved terms replace the request and the score: "R$ 2.000.000 · 1,85% a.m." */
 function describeFigures(
   t: TFunction<'meeting'>,
   { requestedAmount, score, terms }: AgendaItemRecord,
 ): string {
-  const figures = [formatWholeAmount(terms?.approvedAmount ?? requestedAmount)];
+  const amount = formatWholeAmount(terms?.approvedAmount ?? requestedAmount);
   if (terms && terms.monthlyRateBasisPoints !== null) {
-    figures.push(
-      t('agenda.monthlyRate', {
-        rate: formatPercent(terms.monthlyRateBasisPoints / BASIS_POINTS_PER_UNIT, 2),
-      }),
-    );
+    return `${amount} · ${t('agenda.monthlyRate', { rate: formatBasisPoints(terms.monthlyRateBasisPoints) })}`;
   }
-  figures.push(score === null ? t('agenda.pendingEvaluation') : t('agenda.score', { score }));
-  return figures.join(' · ');
+  return `${amount} · ${score === null ? t('agenda.pendingEvaluation') : t('agenda.score', { score })}`;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CommitteeRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
 import { AppText, Card, SectionTitle } from '../../../../shared/ui';
@@ -11,9 +11,6 @@ import { selectQuorum } from '../../model/quorum';
 import { QuorumBadge } from '../QuorumBadge';
 import { ParticipantTile } from './ParticipantTile';
 
-// Window width, divided by the font scale, that one column needs.
-const COLUMN_WIDTH = 76;
-
 interface AttendanceCardProps {
   committee: CommitteeRecord;
   isEditable: boolean;
@@ -22,11 +19,9 @@ interface AttendanceCardProps {
 export function AttendanceCard({ committee, isEditable }: AttendanceCardProps): ReactNode {
   const { t } = useTranslation('meeting', { keyPrefix: 'attendance' });
   const styles = useThemedStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
   const { attendeeIds, changeAttendance } = useAttendance(committee);
   const participants = useAppSelector((state) => selectParticipants(state, committee));
   const quorum = useAppSelector((state) => selectQuorum(state, { ...committee, attendeeIds }));
-  const columnCount = Math.max(1, Math.floor(width / fontScale / COLUMN_WIDTH));
   const counts = { present: attendeeIds.length, total: participants.length };
 
   return (
@@ -38,19 +33,20 @@ export function AttendanceCard({ committee, isEditable }: AttendanceCardProps): 
       />
       <View style={styles.grid}>
         {participants.map((user) => (
-          <View key={user.id} style={{ width: `${Math.floor(100 / columnCount)}%` }}>
-            <ParticipantTile
-              user={user}
-              shortName={formatShortName(user, participants)}
-              isPresent={attendeeIds.includes(user.id)}
-              isEditable={isEditable}
-              onChange={(isPresent) => changeAttendance({ userId: user.id, isPresent })}
-            />
-          </View>
+          <ParticipantTile
+            key={user.id}
+            user={user}
+            shortName={formatShortName(user, participants)}
+            isPresent={attendeeIds.includes(user.id)}
+            isEditable={isEditable}
+            onChange={(isPresent) => changeAttendance({ userId: user.id, isPresent })}
+          />
         ))}
       </View>
       <AppText variant="secondary" tone="muted" aria-live="polite">
-        {isEditable && attendeeIds.length === 0 ? t('hint') : t('quorum', quorum)}
+        {isEditable && attendeeIds.length === 0
+          ? t('hint')
+          : t('quorum', { count: quorum.presentCount, requiredCount: quorum.requiredCount })}
       </AppText>
     </Card>
   );

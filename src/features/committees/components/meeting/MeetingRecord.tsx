@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommitteeRecord } from '../../../../shared/api';
 import { formatDate, formatTime } from '../../../../shared/lib';
 import { Notice } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store';
+import { selectMinutesRefusal } from '../../model/minutes';
 import { selectCanReadDeliberations } from '../../model/permissions';
 import { MinutesSection } from '../minutes/MinutesSection';
 import { RecorderCard } from '../recording/RecorderCard';
@@ -24,6 +25,12 @@ export function MeetingRecord({ committee, isEditable }: MeetingRecordProps): Re
   const { t } = useTranslation('meeting');
   const canReadDeliberations = useAppSelector(selectCanReadDeliberations);
   const { id, closedAt } = committee;
+  const hasRefusedMinutes = useAppSelector((state) => selectMinutesRefusal(state, id) !== null);
+  // A user who arrives to review refused minutes sees them at once. Nothing moves after that.
+  const [showsMinutesFirst] = useState(hasRefusedMinutes);
+  const minutesSection = <MinutesSection committee={committee} isEditable={isEditable} />;
+  const attendanceCard = <AttendanceCard committee={committee} isEditable={isEditable} />;
+
   return (
     <>
       {isEditable ? (
@@ -35,9 +42,11 @@ export function MeetingRecord({ committee, isEditable }: MeetingRecordProps): Re
         </>
       )}
       {closedAt !== null && canReadDeliberations && <MinutesPdfCard committee={committee} />}
-      <AttendanceCard committee={committee} isEditable={isEditable} />
+      {showsMinutesFirst && minutesSection}
+      {isEditable && attendanceCard}
       <AgendaSection committee={committee} />
-      <MinutesSection committee={committee} isEditable={isEditable} />
+      {!isEditable && attendanceCard}
+      {!showsMinutesFirst && minutesSection}
       {canReadDeliberations && (
         <>
           <RecordingList committeeId={id} />

@@ -5,6 +5,9 @@ import type { UserRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
 import { AppText, Avatar, IconCircle, Touchable } from '../../../../shared/ui';
 
+// Six tiles fit across a 390-point screen. A longer name widens its tile instead of breaking.
+const MIN_TILE_WIDTH = 56;
+
 interface ParticipantTileProps {
   user: UserRecord;
   shortName: string;
@@ -52,6 +55,11 @@ export function ParticipantTile({
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    tile: { alignItems: 'center' },
+    tile: {
+      alignItems: 'center',
+      minWidth: MIN_TILE_WIDTH,
+      maxWidth: '50%',
+      paddingHorizontal: spacing.xs / 2,
+    },
     name: { paddingTop: spacing.xs },
   });
