@@ -2,6 +2,7 @@ import { act, fireEventAsync, screen, within } from '@testing-library/react-nati
 import { ScrollView } from 'react-native';
 import { SECTION_KEYS } from '../../src/features/committees/model/sections';
 import type { CommitteeRecord } from '../../src/shared/api';
+import { scoring } from '../../src/shared/i18n/en/scoring';
 import { createApiClient } from '../support/server/apiClient';
 import { pressControl, signInAs } from './support/app';
 import { server } from './support/server';
@@ -61,6 +62,21 @@ test('tapping Risk in the section menu scrolls to the score, criteria and method
   expect(riskSection.getByLabelText(/^Score \d+ of 1000$/)).toBeOnTheScreen();
   expect(riskSection.getAllByText(/^AI · weight/)).toHaveLength(6);
   expect(riskSection.getByText('Methodology')).toBeOnTheScreen();
+});
+
+test('an item pending evaluation gets its score after a statement is entered in the app', async () => {
+  await signInAs('member');
+  await pressControl('tab', 'Committees');
+  await pressControl('button', /^3 agenda items · R\$/);
+  await pressControl('button', /Hotel Maré Mansa/);
+  await pressControl('button', 'Add statement');
+  for (const label of Object.values(scoring.figures)) {
+    await fireEventAsync.changeText(screen.getByLabelText(label), '500.000,00');
+  }
+
+  await pressControl('button', 'Save statement');
+
+  expect(await screen.findByLabelText(/^Score \d+ of 1000$/)).toBeOnTheScreen();
 });
 
 // Runs last, because a closed meeting cannot be reopened.

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { SECTION_KEYS, type SectionKey } from '../../src/features/committees/model/sections';
 import type { AgendaItemRecord, SyncPage } from '../../src/shared/api';
+import { expectSectionAtTop } from '../e2e/support/dossier';
 import { signInToPreview } from '../e2e/support/sessions';
 import { buildRatios } from '../support/evaluations';
 import { test } from './support/fixtures';
@@ -9,8 +10,6 @@ import { test } from './support/fixtures';
 const OPEN_ITEM_NAME = 'Plásticos Guaíra';
 const LONG_NAME =
   'Companhia Industrial de Embalagens Plásticas e Derivados Petroquímicos do Vale do Guaíra SA';
-
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 async function overrideOpenItem(page: Page, overrides: Partial<AgendaItemRecord>) {
   await page.route('**/sync*', async (route) => {
@@ -28,8 +27,14 @@ async function openItemAwaitingVote(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('committees:votePrompt.title') }).click();
 }
 
+async function openCommitteesTab(page: Page, t: TFunction, username: string) {
+  await signInToPreview(page, username);
+  await page.getByRole('tab', { name: t('committees:title') }).click();
+}
+
 async function selectSection(page: Page, t: TFunction, key: SectionKey) {
   await page.getByRole('tab', { name: t(`agendaItem:sections.${key}`) }).click();
+  await expectSectionAtTop(page, key);
 }
 
 test('dossier sections', async ({ page, t, captureScreen }) => {
@@ -73,16 +78,9 @@ test('dossier with extreme values and late changes', async ({ page, t, captureSc
 });
 
 test('pending evaluation and the statement form', async ({ page, t, captureScreen }) => {
-  await overrideOpenItem(page, {
-    frozenAt: null,
-    statements: [],
-    ratios: [],
-    criteria: [],
-    score: null,
-    riskBand: null,
-    methodology: '',
-  });
-  await openItemAwaitingVote(page, t);
+  await openCommitteesTab(page, t, 'member');
+  await page.getByText(`${t('committees:itemCount', { count: 3 })} · R$`).click();
+  await page.getByText('Hotel Maré Mansa').click();
   await selectSection(page, t, 'financial');
   await captureScreen('agenda-item-pending');
 
@@ -106,8 +104,7 @@ test('pending evaluation and the statement form', async ({ page, t, captureScree
 });
 
 test('decision section for a secretary', async ({ page, t, captureScreen }) => {
-  await signInToPreview(page, 'secretary');
-  await page.getByRole('tab', { name: t('committees:title') }).click();
+  await openCommitteesTab(page, t, 'secretary');
   await page.getByRole('button', { name: t('committees:statuses.in_session') }).click();
   await page.getByText(OPEN_ITEM_NAME).click();
   await selectSection(page, t, 'decision');
@@ -115,8 +112,7 @@ test('decision section for a secretary', async ({ page, t, captureScreen }) => {
 });
 
 test('decision section of a closed meeting', async ({ page, t, captureScreen }) => {
-  await signInToPreview(page, 'member');
-  await page.getByRole('tab', { name: t('committees:title') }).click();
+  await openCommitteesTab(page, t, 'member');
   await page.getByRole('tab', { name: t('committees:periods.past') }).click();
   await page.getByRole('button', { name: t('committees:itemCount', { count: 2 }) }).click();
   await page.getByText('Móveis Jequitibá').click();

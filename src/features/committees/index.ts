@@ -1,10 +1,10 @@
 export { AgendaItemScreen } from './screens/AgendaItemScreen';
 export { CommitteesScreen } from './screens/CommitteesScreen';
-export { AgendaItemStatusBadge } from './components/voting/AgendaItemStatusBadge';
 export { DecisionSummary } from './components/voting/DecisionSummary';
 export { TallyBar } from './components/voting/TallyBar';
 export { VotePromptCard } from './components/VotePromptCard';
 export { useWithdrawItem } from './hooks/useItemActions';
 export { MeetingProvider } from './components/MeetingProvider';
+export { selectCommentDraftItems } from './model/castVote';
 export { selectDraftCommitteeIds } from './model/unsentWork';
 export { MeetingScreen } from './screens/MeetingScreen';

@@ -20,6 +20,13 @@ export function useVoteComment(itemId: string, recordedText: string): VoteCommen
   const trimmedText = text.trim();
   const isChanged = trimmedText !== recordedText;
 
+  // Once the typed text is recorded, the field follows the vote again, which another device may change.
+  const [previousRecordedText, setPreviousRecordedText] = useState(recordedText);
+  if (previousRecordedText !== recordedText) {
+    setPreviousRecordedText(recordedText);
+    setTypedText(isChanged ? typedText : undefined);
+  }
+
   useEffect(() => {
     dispatch(saveCommentDraft(itemId, isChanged ? trimmedText : ''));
   }, [dispatch, isChanged, itemId, trimmedText]);

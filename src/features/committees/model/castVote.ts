@@ -1,5 +1,13 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { buildRequest, type VoteCreate } from '../../../shared/api';
-import { draftChanged, draftRemoved, selectDraft, type AppThunk, type RootState } from '../../../store';
+import {
+  draftChanged,
+  draftRemoved,
+  selectAgendaItemsById,
+  selectDraft,
+  type AppThunk,
+  type RootState,
+} from '../../../store';
 import { sendOnlineWrite } from '../../../sync';
 
 export const MAX_COMMENT_LENGTH = 1000;
@@ -14,6 +22,11 @@ function buildDraftKey(itemId: string): string {
 export function selectCommentDraft(state: RootState, itemId: string): string | undefined {
   return selectDraft<string>(state, buildDraftKey(itemId));
 }
+
+export const selectCommentDraftItems = createSelector(
+  [selectAgendaItemsById, (state: RootState) => state.drafts.values],
+  (itemsById, drafts) => [...itemsById.values()].filter(({ id }) => buildDraftKey(id) in drafts),
+);
 
 /** An empty `comment` removes the draft. */
 export function saveCommentDraft(itemId: string, comment: string): AppThunk<void> {

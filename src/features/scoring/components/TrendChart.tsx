@@ -7,7 +7,7 @@ import { describeSeries, type RatioSeries } from '../model/ratios';
 import { computeChartLayout, computeTicks, formatTick, type ChartPoint } from '../model/trendChart';
 
 const CHART_HEIGHT = 156;
-const LABEL_CHARACTER_WIDTH = 9;
+const LABEL_CHARACTER_WIDTH = 7;
 // Half the width of a year label, which is centered under its point.
 const PLOT_INSET = 18;
 const POINT_RADIUS = 4;
@@ -37,8 +37,8 @@ function Plot({ series, width }: { series: RatioSeries; width: number }): ReactN
   const { isPercentage } = series.latestRatio;
 
   const ticks = computeTicks(series.ratios);
-  const axisWidth =
-    LABEL_CHARACTER_WIDTH * Math.max(...ticks.map((tick) => formatTick(tick, isPercentage).length));
+  const maxLabelLength = Math.max(...ticks.map((tick) => formatTick(tick, isPercentage).length));
+  const axisWidth = maxLabelLength * LABEL_CHARACTER_WIDTH + spacing.sm;
   const gridLeft = axisWidth + spacing.sm;
   const { gridLines, yearLabels, segments, zeroY } = computeChartLayout(series.ratios, ticks, {
     left: gridLeft + PLOT_INSET,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useTheme, useThemedStyles, type Theme } from '../../../shared/theme';
 import { AppText, Card, IconButton, Touchable } from '../../../shared/ui';
 
@@ -30,10 +31,10 @@ interface YearTableProps {
 export function YearTable({ title, years, rows, selectedKey, onSelect }: YearTableProps): ReactNode {
   const { t } = useTranslation('scoring');
   const styles = useThemedStyles(createStyles);
-  const { columnWidth, columnCount } = useColumnLayout(rows);
+  const { columnWidth, columnCount } = useColumnLayout(years, rows);
   const [laterYearCount, setLaterYearCount] = useState(0);
   const startIndex = Math.max(0, years.length - laterYearCount - columnCount);
-  const endIndex = Math.min(years.length, startIndex + columnCount);
+  const endIndex = startIndex + columnCount;
   const sliceVisible = (values: string[]): string[] => values.slice(startIndex, endIndex);
 
   return (
@@ -93,16 +94,17 @@ export function YearTable({ title, years, rows, selectedKey, onSelect }: YearTab
   );
 }
 
-function useColumnLayout(rows: YearTableRow[]): { columnWidth: number; columnCount: number } {
+function useColumnLayout(
+  years: string[],
+  rows: YearTableRow[],
+): { columnWidth: number; columnCount: number } {
   const { spacing } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const maxValueLength = Math.max(
-    'YYYY'.length,
-    ...rows.flatMap(({ values }) => values.map(({ length }) => length)),
-  );
-  const columnWidth = maxValueLength * DIGIT_WIDTH * fontScale + spacing.sm;
+  const cellTexts = [...years, ...rows.flatMap(({ values }) => values)];
+  const textWidth = Math.max(...cellTexts.map((text) => text.length)) * DIGIT_WIDTH * fontScale;
   const availableWidth = width - 2 * (spacing.gutter + spacing.lg) - MIN_LABEL_WIDTH * fontScale;
-  return { columnWidth, columnCount: Math.max(1, Math.floor(availableWidth / columnWidth)) };
+  const columnCount = clamp(Math.floor(availableWidth / (textWidth + spacing.sm)), 1, years.length);
+  return { columnCount, columnWidth: Math.min(availableWidth / columnCount, textWidth + spacing.lg) };
 }
 
 const ROW_TONES = { default: 'default', header: 'muted', selected: 'brand' } as const;

@@ -57,7 +57,7 @@ export const scoring = {
       'The ratios and the score are calculated from them. Two consecutive years also show growth.',
     add: 'Add statement',
     fiscalYear: 'Fiscal year {{year}}',
-    summary: 'Net sales {{netSales}} · net result {{netProfit}}',
+    summary: 'Net sales {{netSales}} · net\u00A0result\u00A0{{netProfit}}',
     enteredBy: 'Entered by {{name}} on {{date}} at {{time}}',
     formerMember: 'a former member',
   },

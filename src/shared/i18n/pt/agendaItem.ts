@@ -27,8 +27,8 @@ export const agendaItem: typeof english = {
   },
   formerMember: 'Ex-membro',
   lateChanges: {
-    added: 'Incluída após o início da votação',
-    corrected: 'Corrigida após o início da votação',
+    added: 'Inclusão após o início da votação',
+    corrected: 'Correção após o início da votação',
   },
   client: {
     request: 'Valor solicitado · {{product}}',
@@ -61,9 +61,8 @@ export const agendaItem: typeof english = {
     choices: { approve: 'Aprovar', reject: 'Reprovar', abstain: 'Abster-se' },
     recorded: 'Registrado às {{time}}',
     comment: 'Comentário (opcional)',
-    commentTooLong: 'Use no máximo {{maximum}} caracteres.',
     conflictOfInterest: 'Tenho conflito de interesses',
-    conflictHint: 'Registra uma abstenção, com o motivo na ata.',
+    conflictHint: 'Conta como abstenção e consta na ata.',
     conflictDeclaredHint: 'Você se absteve. Desmarque para aprovar ou reprovar.',
     commentUnsent: 'Ainda não enviado. Ele segue junto com o voto.',
     sendComment: 'Enviar comentário',

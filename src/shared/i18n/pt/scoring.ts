@@ -64,7 +64,7 @@ export const scoring: typeof english = {
       'Os índices e o score são calculados a partir delas. Dois exercícios seguidos mostram também o crescimento.',
     add: 'Adicionar exercício',
     fiscalYear: 'Exercício de {{year}}',
-    summary: 'Receita {{netSales}} · resultado {{netProfit}}',
+    summary: 'Receita {{netSales}} · resultado\u00A0{{netProfit}}',
     enteredBy: 'Informado por {{name}} em {{date}} às {{time}}',
     formerMember: 'um ex-membro',
   },
@@ -91,7 +91,7 @@ export const scoring: typeof english = {
     retainedEarnings: 'Reservas de lucros menos prejuízos acumulados. Toque em +/− se for negativo.',
   },
   form: {
-    title: 'Demonstrações financeiras',
+    title: 'Demonstrações',
     fiscalYear: 'Exercício',
     incomeStatement: 'Demonstração do resultado (DRE)',
     balanceSheet: 'Balanço patrimonial',

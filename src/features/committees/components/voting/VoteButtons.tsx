@@ -9,6 +9,8 @@ import { VOTE_CHOICES, VOTE_TONES } from '../../model/voting';
 // Fits the longest label at a font scale of 1. With larger text the buttons wrap.
 const MIN_BUTTON_WIDTH = 78;
 const MIN_BUTTON_HEIGHT = 72;
+// In a narrower window, a full-size label would touch the button's border.
+const MIN_WINDOW_WIDTH_FOR_FULL_LABEL = 360;
 
 const VOTE_ICONS: Record<VoteChoice, IconName> = {
   approve: 'thumbs-up',
@@ -59,7 +61,7 @@ function VoteButton({ choice, isSelected, isPending, isDisabled, onPress }: Vote
   const { t } = useTranslation('agendaItem');
   const { colors, tones } = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const tone = tones[VOTE_TONES[choice]];
   const isDimmed = isDisabled && !isSelected && !isPending;
   const color = isDimmed ? colors.textPlaceholder : tone.color;
@@ -85,7 +87,11 @@ function VoteButton({ choice, isSelected, isPending, isDisabled, onPress }: Vote
       ) : (
         <Icon name={VOTE_ICONS[choice]} color={color} />
       )}
-      <AppText variant="bodyStrong" isCentered style={{ color }}>
+      <AppText
+        variant={width < MIN_WINDOW_WIDTH_FOR_FULL_LABEL ? 'secondaryStrong' : 'bodyStrong'}
+        isCentered
+        style={{ color }}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -7,12 +7,12 @@ import {
   type VoteChoice,
 } from '../../../../shared/api';
 import { formatTime } from '../../../../shared/lib';
-import { Badge, Button, Card, CheckboxRow, Notice, SectionTitle, TextField } from '../../../../shared/ui';
+import { Badge, Button, Card, CheckboxRow, Notice, SectionTitle } from '../../../../shared/ui';
 import { selectCurrentUser, useAppSelector } from '../../../../store';
 import { useVoteComment } from '../../hooks/useVoteComment';
 import { useVoteSubmission } from '../../hooks/useVoteSubmission';
-import { MAX_COMMENT_LENGTH } from '../../model/castVote';
 import { getVoteRestriction, listPermittedChoices, selectOwnVote } from '../../model/voting';
+import { CommentField } from './CommentField';
 import { UnsentComment } from './UnsentComment';
 import { VoteButtons } from './VoteButtons';
 
@@ -63,14 +63,7 @@ export function VoteCard({ item, committee }: VoteCardProps): ReactNode {
       )}
       {isVotingOpen ? (
         <>
-          <TextField
-            multiline
-            label={t('comment')}
-            value={comment.text}
-            hint={comment.isChanged ? t('commentUnsent') : undefined}
-            error={comment.isTooLong ? t('commentTooLong', { maximum: MAX_COMMENT_LENGTH }) : undefined}
-            onChangeText={comment.setText}
-          />
+          <CommentField comment={comment} />
           {ownVote && comment.isChanged && (
             <Button
               variant="tinted"
