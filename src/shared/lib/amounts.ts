@@ -1,6 +1,9 @@
 import i18next from 'i18next';
 import { formatDecimal, formatNumber } from './numbers';
 
+/** The highest amount that can be requested or approved. */
+export const MAX_AMOUNT_CENTS = 1_000_000_000_00;
+
 const CENTS_PER_REAL = 100;
 
 // Each `minimumReais` is where the next smaller unit would round up to 1,000.

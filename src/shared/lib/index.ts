@@ -1,4 +1,10 @@
-export { formatAmount, formatCompactAmount, formatWholeAmount, parseAmount } from './amounts';
+export {
+  formatAmount,
+  formatCompactAmount,
+  formatWholeAmount,
+  MAX_AMOUNT_CENTS,
+  parseAmount,
+} from './amounts';
 export {
   formatDate,
   formatElapsedTime,

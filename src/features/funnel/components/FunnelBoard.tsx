@@ -46,7 +46,7 @@ export function FunnelBoard({ leads, movingLeadId, onRequestMove }: FunnelBoardP
             width={columnWidth}
             movingLeadId={movingLeadId}
             onRequestMove={onRequestMove}
-            onScroll={trackColumnOffset}
+            onOffsetChange={trackColumnOffset}
           />
         ))}
       </ScrollView>

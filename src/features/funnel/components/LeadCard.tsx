@@ -53,7 +53,7 @@ export const LeadCard = memo(function LeadCard({ lead, isExiting, onRequestMove 
           <IconButton
             variant="plain"
             tone="muted"
-            icon="corner-up-right"
+            icon={lead.isLocked ? 'lock' : 'corner-up-right'}
             label={t('card.moveButton', { name: lead.companyName })}
             onPress={() => onRequestMove(lead.id)}
           />

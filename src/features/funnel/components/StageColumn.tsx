@@ -18,7 +18,7 @@ interface StageColumnProps {
   /** The lead whose card animates out if it leaves this column. */
   movingLeadId: string | null;
   onRequestMove?(leadId: string): void;
-  onScroll(stage: Stage, offset: number): void;
+  onOffsetChange(stage: Stage, offset: number): void;
 }
 
 export const StageColumn = memo(function StageColumn({
@@ -26,7 +26,7 @@ export const StageColumn = memo(function StageColumn({
   width,
   movingLeadId,
   onRequestMove,
-  onScroll,
+  onOffsetChange,
 }: StageColumnProps): ReactNode {
   const { t } = useTranslation('leads');
   const styles = useThemedStyles(createStyles);
@@ -45,7 +45,7 @@ export const StageColumn = memo(function StageColumn({
         )}
         ListEmptyComponent={<EmptyColumn stage={column.stage} />}
         refreshControl={refreshControl}
-        onScroll={({ nativeEvent }) => onScroll(column.stage, nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => onOffsetChange(column.stage, nativeEvent.contentOffset.y)}
         // By default FlashList anchors the first visible card, which hides a card inserted above it.
         maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}

@@ -1,4 +1,4 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Stage } from '../../../shared/api';
@@ -23,10 +23,18 @@ export function useStagePager(): StagePager {
   // Set during `scrollToStage`, so that the stages on the way are not selected in turn.
   const targetStage = useRef<Stage | null>(null);
 
+  const alignColumn = (stage: Stage, isAnimated: boolean): void => {
+    scrollViewRef.current?.scrollTo({ x: STAGES.indexOf(stage) * columnWidth, animated: isAnimated });
+  };
+
+  // The window width changes in split screen and when a phone unfolds.
+  const realignSelectedColumn = useEffectEvent(() => alignColumn(selectedStage, false));
+  useLayoutEffect(() => realignSelectedColumn(), [columnWidth]);
+
   const scrollToStage = (stage: Stage): void => {
     targetStage.current = stage === selectedStage ? null : stage;
     setSelectedStage(stage);
-    scrollViewRef.current?.scrollTo({ x: STAGES.indexOf(stage) * columnWidth, animated: !isMotionReduced });
+    alignColumn(stage, !isMotionReduced);
   };
 
   const trackVisibleStage: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {

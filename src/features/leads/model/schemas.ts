@@ -1,13 +1,12 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { formatAmount, formatNumber } from '../../../shared/lib';
+import { buildTextSchema, formatAmount, MAX_AMOUNT_CENTS } from '../../../shared/lib';
 import { hasDocumentNumberFormat, hasValidCheckDigits, normalizeDocumentNumber } from './documentNumber';
 import type { LeadFields, LeadFormValues } from './formValues';
 import { formatPhoneNumber, parsePhoneNumber } from './phoneNumber';
 import { PRODUCTS } from './products';
 import { STAGES } from './stages';
 
-const MAX_AMOUNT_CENTS = 1_000_000_000_00;
 const MAX_NAME_LENGTH = 200;
 const MAX_LOST_REASON_LENGTH = 1000;
 const MAX_NOTES_LENGTH = 10_000;
@@ -24,20 +23,20 @@ export function buildLeadSchema(
 ): z.ZodType<LeadFields, LeadFormValues> {
   return z
     .object({
-      companyName: buildTextSchema(t, MAX_NAME_LENGTH).min(1, t('validation.companyNameRequired')),
+      companyName: buildTextSchema(MAX_NAME_LENGTH).min(1, t('validation.companyNameRequired')),
       documentNumber: buildDocumentNumberSchema(t, isDuplicate),
       requestedAmount: buildAmountSchema(t),
       product: z.enum(PRODUCTS),
-      contactName: buildTextSchema(t, MAX_NAME_LENGTH),
+      contactName: buildTextSchema(MAX_NAME_LENGTH),
       contactPhone: buildPhoneNumberSchema(t, storedPhoneNumber),
-      notes: buildTextSchema(t, MAX_NOTES_LENGTH),
+      notes: buildTextSchema(MAX_NOTES_LENGTH),
     })
     .and(buildStageSchema(t));
 }
 
 export function buildLostReasonSchema(t: TFunction<'leads'>): z.ZodObject<{ lostReason: z.ZodString }> {
   return z.object({
-    lostReason: buildTextSchema(t, MAX_LOST_REASON_LENGTH).min(1, t('validation.lostReasonRequired')),
+    lostReason: buildTextSchema(MAX_LOST_REASON_LENGTH).min(1, t('validation.lostReasonRequired')),
   });
 }
 
@@ -78,11 +77,4 @@ function buildPhoneNumberSchema(t: TFunction<'leads'>, storedPhoneNumber: string
     .trim()
     .transform(convertToE164)
     .pipe(z.string(t('validation.phoneInvalid')));
-}
-
-function buildTextSchema(t: TFunction<'leads'>, maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, t('validation.textTooLong', { maxLength: formatNumber(maxLength) }));
 }

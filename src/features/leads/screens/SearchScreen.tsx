@@ -49,5 +49,10 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    fieldCard: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs, padding: spacing.md },
+    fieldCard: {
+      marginHorizontal: spacing.gutter,
+      marginTop: spacing.xs,
+      marginBottom: spacing.sm,
+      padding: spacing.md,
+    },
   });

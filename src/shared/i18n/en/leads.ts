@@ -56,7 +56,6 @@ export const leads = {
     amountTooHigh: 'The amount cannot be more than {{maxAmount}}.',
     lostReasonRequired: 'Say why this lead was lost.',
     phoneInvalid: 'Enter one phone number with its area code and no extension, such as (11) 98765-4321.',
-    textTooLong: 'Use at most {{maxLength}} characters.',
   },
   locks: {
     inCommittee:

@@ -59,7 +59,6 @@ export const leads: typeof english = {
     amountTooHigh: 'O valor não pode passar de {{maxAmount}}.',
     lostReasonRequired: 'Informe por que este lead foi perdido.',
     phoneInvalid: 'Informe um único telefone, com DDD e sem ramal, como (11) 98765-4321.',
-    textTooLong: 'Use no máximo {{maxLength}} caracteres.',
   },
   locks: {
     inCommittee:
