@@ -4,7 +4,7 @@ from authlib.oauth2 import OAuth2Error
 from fastapi import APIRouter, Depends, Form, Query, Request, Response
 from fastapi.responses import HTMLResponse, JSONResponse
 
-from alcada.auth.credentials import authenticate_user
+from alcada.auth.credentials import begin_sign_in
 from alcada.auth.errors import SignInError
 from alcada.auth.oauth import OAuthResponse, OAuthServer
 from alcada.auth.rendering import renderer
@@ -49,16 +49,15 @@ def submit_authorization_form(
 ) -> Response:
     """Needs no CSRF token: it opens no browser session, and PKCE binds the code to the app that asked."""
     try:
-        user_id = authenticate_user(database, form, get_client_address(request))
+        with begin_sign_in(database, form, get_client_address(request)) as (db_session, user_id):
+            server = OAuthServer(db_session, settings)
+            grant = server.get_consent_grant(query)
+            redirect: OAuthResponse = server.create_authorization_response(query, user_id, grant)
     except SignInError as error:
         page = render_sign_in_page(request, "app", form.email, error)
         allow_form_redirect(page, query.redirect_uri)
         return page
 
-    with database.begin_write() as db_session:
-        server = OAuthServer(db_session, settings)
-        grant = server.get_consent_grant(query)
-        redirect: OAuthResponse = server.create_authorization_response(query, user_id, grant)
     return Response(status_code=redirect.status_code, headers=redirect.headers)
 
 

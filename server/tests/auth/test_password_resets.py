@@ -1,4 +1,5 @@
 import re
+from unittest.mock import patch
 
 import pytest
 
@@ -115,3 +116,14 @@ def test_server_without_mail_refers_the_user_to_an_admin(app, anonymous_client):
 @pytest.mark.parametrize("return_to", ["https://other.test", "//other.test", "/\\other.test"])
 def test_return_link_cannot_leave_the_server(anonymous_client, return_to):
     assert anonymous_client.get(REQUEST_URL, params={"return_to": return_to}).status_code == 400
+
+
+def test_reset_during_password_verification_refuses_the_sign_in(anonymous_client, email, reset_url):
+    def reset_password_and_accept(*_arguments):
+        submit_form(anonymous_client, reset_url, password=NEW_PASSWORD)
+        return True
+
+    with patch("alcada.auth.credentials.verify_password", reset_password_and_accept):
+        response = submit_credentials(anonymous_client, email)
+
+    assert response.status_code == 401
