@@ -75,7 +75,7 @@ class LeadRecord(SyncedRecord):
         description="True from sending to committee until withdrawal or the meeting's close."
     )
     latest_decision: Decision | None = Field(
-        description="The latest approval or rejection; never a postponement."
+        description="The latest approval or rejection; `postponed` only while there has been neither."
     )
     approved_item_id: str | None = Field(description="The agenda item behind the current win, if any.")
 

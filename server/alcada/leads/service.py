@@ -60,6 +60,8 @@ def update_lead(db_session: Session, actor: Actor, lead_id: str, payload: LeadUp
     target_stage = field_values["stage"]
     field_values["lost_reason"] = stages.resolve_lost_reason(target_stage, field_values["lost_reason"])
     changed_fields = compute_changes(lead, field_values).keys()
+    if not changed_fields:
+        return lead
     check_fields_are_editable(actor, lead, changed_fields)
     if "document_number" in changed_fields:
         check_document_number_is_unused(db_session, actor, payload.document_number)

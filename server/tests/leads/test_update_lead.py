@@ -11,6 +11,10 @@ def test_update_changes_only_the_fields_sent(agent_client, lead):
     assert (updated_lead["notes"], updated_lead["contactName"]) == ("Call in March", lead["contactName"])
 
 
+def test_update_without_a_change_keeps_the_version(agent_client, lead):
+    assert patch_lead(agent_client, lead, contactName=lead["contactName"]).json() == lead
+
+
 def test_stale_version_returns_the_current_record(agent_client, other_agent_client, lead):
     current_lead = patch_lead(other_agent_client, lead, notes="First").json()
 
