@@ -8,7 +8,7 @@ from alcada.core.database import Database
 from alcada.core.settings import Settings
 from alcada.mail.mailer import Mailer
 from alcada.mail.queue import send_queued_mail
-from alcada.storage.files import remove_abandoned_files
+from alcada.storage.cleanup import remove_abandoned_files
 
 
 def create_scheduler(database: Database, settings: Settings, mailer: Mailer | None) -> BackgroundScheduler:

@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 from alcada.accounts.errors import LastAdminError
 from alcada.accounts.models import Membership, User
 from alcada.accounts.schemas import MemberPermissions
-from alcada.accounts.service import select_memberships
+from alcada.accounts.service import list_active_members, select_memberships
 from alcada.audit.service import record_event
 from alcada.core.actor import Actor, Role, require_role
 from alcada.core.records import FieldChange, apply_changes, compute_changes, get_one
@@ -38,6 +38,6 @@ def apply_membership_changes(
 ) -> None:
     apply_changes(member, changes)
     member.membership_version += 1
-    active_members = db_session.scalars(select_memberships(actor).where(Membership.is_active)).all()
+    active_members = list_active_members(db_session, actor.org_id)
     if not any(Role.ADMIN in active_member.roles for active_member in active_members):
         raise LastAdminError(user_id=member.id)

@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
 from sqlalchemy import Select, select
@@ -34,6 +34,10 @@ def select_organization(actor: Actor) -> Select[Organization]:
 
 def select_memberships(actor: Actor) -> Select[Membership]:
     return select(Membership).where(Membership.org_id == actor.org_id)
+
+
+def list_active_members(db_session: Session, org_id: str) -> Sequence[Membership]:
+    return db_session.scalars(select(Membership).filter_by(org_id=org_id, is_active=True)).all()
 
 
 def create_organization(

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from datetime import timedelta
 
 import jwt
@@ -11,7 +12,7 @@ from alcada.auth.models import AuthorizationCode, AuthSession, PasswordReset
 from alcada.core.actor import Actor
 from alcada.core.clock import get_current_time
 from alcada.core.database import Database
-from alcada.core.errors import AuthenticationRequiredError
+from alcada.core.errors import AuthenticationRequiredError, StorageFullError
 from alcada.core.settings import Settings
 
 APP_SESSION_LIFETIME = timedelta(days=365)
@@ -69,7 +70,8 @@ def authenticate_token(database: Database, settings: Settings, token: str) -> Ac
 
 
 def record_session_use(database: Database, session_id: str) -> None:
-    with database.begin_write() as db_session:
+    # A full disk must not stop reads. The next request records the use.
+    with suppress(StorageFullError), database.begin_write() as db_session:
         db_session.execute(
             update(AuthSession).filter_by(id=session_id).values(last_used_at=get_current_time())
         )

@@ -2,9 +2,9 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from alcada.accounts.models import Organization
+from alcada.accounts.service import list_active_members
 from alcada.committees.errors import VoterMarkedAbsentError
 from alcada.committees.models import AgendaItem, Committee, Vote
-from alcada.committees.queries import list_active_members
 from alcada.committees.schemas import Quorum
 from alcada.core.errors import FieldValidationError
 

@@ -6,10 +6,11 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from alcada.accounts.models import Organization
+from alcada.accounts.service import list_active_members
 from alcada.committees.localizer import load_localizer
 from alcada.committees.mail_content import build_mail_content
 from alcada.committees.models import AgendaItem, AgendaItemStatus, Committee, CommitteeStatus
-from alcada.committees.queries import list_active_members, list_agenda_items
+from alcada.committees.queries import list_agenda_items
 from alcada.committees.summaries import Fields, format_request
 from alcada.core.actor import Role
 from alcada.core.clock import get_current_time

@@ -7,20 +7,19 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from alcada.accounts.models import Membership
-from alcada.accounts.service import build_actor
+from alcada.accounts.service import build_actor, list_active_members
 from alcada.committees.frozen_minutes import load_meeting_record
 from alcada.committees.mail_content import build_mail_content
 from alcada.committees.models import FrozenMinutes
 from alcada.committees.pdf.document import PDF_MEDIA_TYPE, PdfFile
 from alcada.committees.pdf.extract import render_extract
 from alcada.committees.pdf.minutes import render_minutes
-from alcada.committees.queries import list_active_members
 from alcada.committees.snapshot import ItemSnapshot, MinutesSnapshot
 from alcada.committees.summaries import build_decision_fields, format_outcome
 from alcada.core.clock import get_current_time
 from alcada.core.database import Database
 from alcada.core.settings import Settings
-from alcada.documents.service import attach_generated_pdf
+from alcada.documents.generated import attach_generated_pdf, store_generated_pdf
 from alcada.leads.models import Lead
 from alcada.mail.content import MailAttachment
 from alcada.mail.queue import queue_mail
@@ -47,26 +46,21 @@ def publish_closed_meetings(database: Database, settings: Settings) -> None:
 
 
 def publish_meeting(database: Database, settings: Settings, committee_id: str) -> None:
-    """Render without the write lock, then store everything in one transaction, so a retry repeats nothing."""
+    """Write the files without the write lock, then all rows in one transaction, so a retry repeats none."""
     with database.begin_read() as db_session:
         record = load_meeting_record(db_session, committee_id)
     snapshot = record.snapshot
     minutes = render_minutes(record)
     extracts = [(item, render_extract(record, item)) for item in snapshot.items if item.decision]
+    stored_pdfs = [
+        store_generated_pdf(settings, extract.file_name, extract.content) for _, extract in extracts
+    ]
 
     with database.begin_write() as db_session:
         secretary = build_actor(db_session.get_one(Membership, snapshot.secretary_id))
         title = snapshot.localizer.translate("extract.document_title", date=snapshot.format_meeting_date())
-        for item, extract in extracts:
-            attach_generated_pdf(
-                db_session,
-                secretary,
-                settings,
-                lead_id=item.lead_id,
-                title=title,
-                file_name=extract.file_name,
-                content=extract.content,
-            )
+        for (item, extract), stored_pdf in zip(extracts, stored_pdfs, strict=True):
+            attach_generated_pdf(db_session, secretary, stored_pdf, lead_id=item.lead_id, title=title)
             queue_outcome_mail(db_session, snapshot, item, extract)
         queue_minutes_mail(db_session, secretary.org_id, snapshot, minutes)
         db_session.get_one(FrozenMinutes, committee_id).publish_at = None

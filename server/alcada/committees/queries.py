@@ -3,7 +3,6 @@ from collections.abc import Sequence
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session, joinedload
 
-from alcada.accounts.models import Membership
 from alcada.committees.agenda_schemas import AgendaItemRecord
 from alcada.committees.localizer import load_localizer
 from alcada.committees.models import (
@@ -55,12 +54,6 @@ def list_attachments(db_session: Session, committee_id: str) -> Sequence[Meeting
     ).all()
 
 
-def list_active_members(db_session: Session, org_id: str) -> Sequence[Membership]:
-    return db_session.scalars(
-        select(Membership).where(Membership.org_id == org_id, Membership.is_active)
-    ).all()
-
-
 def find_next_committee(db_session: Session, actor: Actor) -> Committee | None:
     """Find the earliest meeting still scheduled for the organization's current day or later."""
     return db_session.scalar(
@@ -69,7 +62,7 @@ def find_next_committee(db_session: Session, actor: Actor) -> Committee | None:
             Committee.status == CommitteeStatus.SCHEDULED,
             Committee.scheduled_at >= load_localizer(db_session, actor.org_id).get_start_of_today(),
         )
-        .order_by(Committee.scheduled_at)
+        .order_by(Committee.sort_key)
         .limit(1)
     )
 

@@ -1,17 +1,11 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import Field, StringConstraints
 
 from alcada.committees.models import CommitteeStatus
-from alcada.core.schemas import OMITTED, ApiModel, RecordId, SyncedRecord, Timestamp, UpdateModel
+from alcada.core.schemas import OMITTED, ApiModel, RecordId, RecordIds, SyncedRecord, Timestamp, UpdateModel
 
-
-def remove_duplicates(record_ids: list[str]) -> list[str]:
-    return list(dict.fromkeys(record_ids))
-
-
-RecordIds = Annotated[list[RecordId], Field(max_length=1000), AfterValidator(remove_duplicates)]
 # Not trimmed: the app saves while the secretary types, and must get back exactly what it sent.
 MinutesText = Annotated[str, StringConstraints(max_length=100_000)]
 

@@ -7,6 +7,7 @@ from sqlalchemy import URL, Connection, Engine, create_engine, event
 from sqlalchemy.orm import Session, sessionmaker
 
 from alcada.core.changes import assign_change_sequences, get_changed_org_ids
+from alcada.core.disk_space import translate_disk_full_errors
 
 COMMON_PRAGMAS = ("busy_timeout=30000", "journal_mode=WAL", "synchronous=FULL")
 UNBOUNDED = -1
@@ -68,7 +69,7 @@ class Database:
     @contextmanager
     def begin_write(self) -> Iterator[Session]:
         """Commit on exit. Enter it in the endpoint: in a dependency it deadlocks the thread pool."""
-        with self._write_session_factory.begin() as db_session:
+        with translate_disk_full_errors(), self._write_session_factory.begin() as db_session:
             yield db_session
         for org_id in get_changed_org_ids(db_session):
             for listener in self._change_listeners:

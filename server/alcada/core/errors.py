@@ -41,6 +41,12 @@ class RecordIdInUseError(ApiError):
     message = "This record has already been saved."
 
 
+class StorageFullError(ApiError):
+    status_code = 507
+    code = "storage_full"
+    message = "The server has no space left. Tell your administrator."
+
+
 class VersionConflictError(ApiError):
     status_code = 409
     code = "version_conflict"

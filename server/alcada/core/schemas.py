@@ -19,7 +19,12 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def remove_duplicates(record_ids: list[str]) -> list[str]:
+    return list(dict.fromkeys(record_ids))
+
+
 RecordId = Annotated[str, StringConstraints(pattern=UUID_PATTERN, to_lower=True)]
+RecordIds = Annotated[list[RecordId], Field(max_length=1000), AfterValidator(remove_duplicates)]
 Version = Annotated[int, Field(strict=True, ge=0)]
 Amount = Annotated[int, Field(strict=True, gt=0, le=MAX_AMOUNT_CENTS, description="Cents of BRL.")]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]

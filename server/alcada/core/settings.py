@@ -29,3 +29,11 @@ class Settings(BaseSettings):
     @property
     def temporary_directory(self) -> Path:
         return self.data_directory / "tmp"
+
+    @property
+    def markers_directory(self) -> Path:
+        return self.data_directory / "markers"
+
+    @property
+    def thumbnails_directory(self) -> Path:
+        return self.data_directory / "thumbnails"

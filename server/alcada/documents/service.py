@@ -6,18 +6,15 @@ from alcada.audit.service import record_event
 from alcada.core.actor import Actor, Role, require_role
 from alcada.core.changes import Tombstone, add_tombstone
 from alcada.core.clock import get_current_time
-from alcada.core.orm import generate_id
 from alcada.core.records import allocate_record_id
-from alcada.core.settings import Settings
 from alcada.documents.errors import DocumentLockedError, GeneratedDocumentError, UploaderRequiredError
-from alcada.documents.models import Document, DocumentCategory
+from alcada.documents.models import Document
 from alcada.documents.queries import get_document
 from alcada.documents.schemas import DocumentUpload
 from alcada.leads.queries import get_lead
 from alcada.storage.errors import FileTooLargeError
-from alcada.storage.file_types import PDF_FORMAT, detect_document_format
-from alcada.storage.files import generate_file_path, write_file_atomically
-from alcada.storage.metadata import FileMetadata, build_metadata, check_file_size, sanitize_file_name
+from alcada.storage.file_types import detect_document_format
+from alcada.storage.metadata import FileMetadata, build_metadata, check_file_size
 
 
 def inspect_document(form: DocumentUpload, path: Path) -> FileMetadata:
@@ -39,27 +36,6 @@ def create_document(
         is_generated=False,
     )
     document.set_file(actor, metadata, storage_path)
-    return add_document(db_session, actor, document)
-
-
-def attach_generated_pdf(
-    db_session: Session,
-    actor: Actor,
-    settings: Settings,
-    *,
-    lead_id: str,
-    title: str,
-    file_name: str,
-    content: bytes,
-) -> Document:
-    """Attach `content` as a minutes extract. If the transaction rolls back, the file stays unreferenced."""
-    file_path = generate_file_path(settings)
-    write_file_atomically(settings, file_path, content)
-    document = Document(
-        id=generate_id(), lead_id=lead_id, category=DocumentCategory.MINUTES, title=title, is_generated=True
-    )
-    metadata = build_metadata(file_path, sanitize_file_name(file_name), PDF_FORMAT)
-    document.set_file(actor, metadata, file_path.name)
     return add_document(db_session, actor, document)
 
 

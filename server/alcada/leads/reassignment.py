@@ -2,7 +2,7 @@ from sqlalchemy import func
 from sqlalchemy.orm import Session
 
 from alcada.accounts.models import Membership
-from alcada.accounts.service import select_memberships
+from alcada.accounts.service import list_active_members, select_memberships
 from alcada.audit.service import record_event
 from alcada.core.actor import Actor, Role, require_role
 from alcada.core.errors import ApiError
@@ -20,7 +20,7 @@ class ActiveAgentRequiredError(ApiError):
 
 
 def list_active_agents(db_session: Session, actor: Actor) -> list[Membership]:
-    memberships = db_session.scalars(select_memberships(actor).where(Membership.is_active))
+    memberships = list_active_members(db_session, actor.org_id)
     agents = (membership for membership in memberships if Role.AGENT in membership.roles)
     return sorted(agents, key=lambda agent: normalize_text(agent.name))
 

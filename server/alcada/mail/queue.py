@@ -27,17 +27,20 @@ def queue_mail(
 def send_queued_mail(database: Database, mailer: Mailer | None) -> None:
     """Deliver the mails that are due, outside any transaction. With `mailer` set to None, discard them."""
     while mail := find_due_mail(database):
+        # Before the delivery, or a full disk would have each run deliver the same mail again.
+        schedule_retry(database, mail.id)
         try:
             if mailer is not None:
                 mailer.send_message(message_from_bytes(mail.message_bytes, policy=MESSAGE_POLICY))
-        # Whatever the failure, the mail must be rescheduled, or it would block the queue.
+        # Whatever the failure, the mail must leave the queue after its last retry.
         except Exception:
             logger.exception("Delivery failed: mail_id=%d, attempt=%d", mail.id, mail.attempt_count + 1)
-            schedule_retry(database, mail.id)
+            if mail.attempt_count >= len(RETRY_DELAYS):
+                logger.error("Mail abandoned after its last retry: mail_id=%d", mail.id)
+                delete_mail(database, mail.id)
             # The next run continues, so an unreachable server costs each run one timeout.
             return
-        with database.begin_write() as db_session:
-            db_session.execute(delete(QueuedMail).where(QueuedMail.id == mail.id))
+        delete_mail(database, mail.id)
 
 
 def find_due_mail(database: Database) -> QueuedMail | None:
@@ -49,9 +52,11 @@ def find_due_mail(database: Database) -> QueuedMail | None:
 def schedule_retry(database: Database, mail_id: int) -> None:
     with database.begin_write() as db_session:
         mail = db_session.get_one(QueuedMail, mail_id)
-        if mail.attempt_count == len(RETRY_DELAYS):
-            logger.error("Mail abandoned after its last retry: mail_id=%d", mail_id)
-            db_session.delete(mail)
-        else:
-            mail.next_attempt_at = get_current_time() + RETRY_DELAYS[mail.attempt_count]
-            mail.attempt_count += 1
+        retry_delay = RETRY_DELAYS[min(mail.attempt_count, len(RETRY_DELAYS) - 1)]
+        mail.next_attempt_at = get_current_time() + retry_delay
+        mail.attempt_count += 1
+
+
+def delete_mail(database: Database, mail_id: int) -> None:
+    with database.begin_write() as db_session:
+        db_session.execute(delete(QueuedMail).where(QueuedMail.id == mail_id))

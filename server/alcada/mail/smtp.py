@@ -2,7 +2,7 @@ import smtplib
 import ssl
 from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import make_msgid
+from hashlib import sha256
 from typing import Literal, Self
 
 from pydantic import EmailStr, Field, FilePath, SecretStr, model_validator
@@ -43,7 +43,8 @@ class SmtpMailer:
 
     def send_message(self, message: EmailMessage) -> None:
         message["From"] = self._sender
-        message["Message-ID"] = make_msgid(domain=self._sender.domain)
+        # The same on each attempt, so that a mailbox can discard a copy that is sent again after a crash.
+        message["Message-ID"] = f"<{sha256(message.as_bytes()).hexdigest()[:32]}@{self._sender.domain}>"
         with self._open_connection() as connection:
             if self._settings.tls_mode == "starttls":
                 connection.starttls(context=self._tls_context)

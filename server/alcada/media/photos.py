@@ -1,3 +1,4 @@
+from contextlib import suppress
 from io import BytesIO
 from pathlib import Path
 from threading import BoundedSemaphore
@@ -5,7 +6,7 @@ from threading import BoundedSemaphore
 import filetype
 from PIL import ExifTags, Image, ImageOps
 
-from alcada.core.errors import NotFoundError
+from alcada.core.errors import NotFoundError, StorageFullError
 from alcada.core.settings import Settings
 from alcada.media.errors import PhotoResolutionError, UnsupportedPhotoError
 from alcada.media.models import MediaKind
@@ -37,15 +38,17 @@ def detect_photo_format(path: Path) -> FileFormat:
     return photo_format
 
 
-def get_or_create_thumbnail(settings: Settings, media_item: MediaItemRecord) -> Path:
-    """Thumbnails are a cache outside `files_directory`, so a backup can leave them out."""
+def load_thumbnail(settings: Settings, media_item: MediaItemRecord) -> bytes:
+    """Thumbnails are only cached, so a backup can leave them out and a full disk does not hide them."""
     if media_item.kind is not MediaKind.PHOTO:
         raise NotFoundError(media_id=media_item.id, kind=media_item.kind)
-    thumbnail_path = settings.data_directory / "thumbnails" / media_item.storage_path
-    if not thumbnail_path.exists():
-        content = render_thumbnail(settings.files_directory / media_item.storage_path)
+    thumbnail_path = settings.thumbnails_directory / media_item.storage_path
+    if thumbnail_path.exists():
+        return thumbnail_path.read_bytes()
+    content = render_thumbnail(settings.files_directory / media_item.storage_path)
+    with suppress(StorageFullError):
         write_file_atomically(settings, thumbnail_path, content)
-    return thumbnail_path
+    return content
 
 
 def render_thumbnail(photo_path: Path) -> bytes:

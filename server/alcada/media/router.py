@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import APIRouter, File
+from fastapi import APIRouter, File, Response
 from fastapi.responses import FileResponse
 
 from alcada.auth.dependencies import Reader
@@ -8,7 +8,7 @@ from alcada.core.dependencies import AppSettings
 from alcada.media import queries, service
 from alcada.media.errors import RecordingTooLargeError
 from alcada.media.inspection import inspect_media
-from alcada.media.photos import get_or_create_thumbnail
+from alcada.media.photos import load_thumbnail
 from alcada.media.schemas import MediaItemRecord, MediaUpload
 from alcada.storage.downloads import DOWNLOAD_RESPONSES, build_download_response
 from alcada.uploads.context import Uploader
@@ -37,8 +37,8 @@ def download_media(media_id: str, reader: Reader, settings: AppSettings) -> File
     return build_download_response(settings, media_item)
 
 
-@router.get("/{media_id}/thumbnail", response_class=FileResponse, responses=DOWNLOAD_RESPONSES)
-def download_thumbnail(media_id: str, reader: Reader, settings: AppSettings) -> FileResponse:
+@router.get("/{media_id}/thumbnail", response_class=Response, responses={200: DOWNLOAD_RESPONSES[200]})
+def download_thumbnail(media_id: str, reader: Reader, settings: AppSettings) -> Response:
     """Only a photo has a thumbnail."""
     media_item = reader.call_service(MediaItemRecord, queries.get_media_item, media_id)
-    return FileResponse(get_or_create_thumbnail(settings, media_item), media_type="image/jpeg")
+    return Response(load_thumbnail(settings, media_item), media_type="image/jpeg")

@@ -10,12 +10,7 @@ from alcada.core.commands import CommandError
 from alcada.core.orm import generate_id
 from alcada.core.settings import Settings
 from alcada.storage.files import flush_to_disk, move_file_durably
-
-# Read from the snapshot instead of the models, because a backup may predate a migration.
-FILE_TABLES_QUERY = """
-    SELECT tables.name FROM sqlite_master AS tables, pragma_table_info(tables.name) AS columns
-    WHERE tables.type = 'table' AND columns.name = 'storage_path'
-"""
+from alcada.storage.references import read_storage_paths
 
 
 def create_backup(settings: Settings, output_directory: Path) -> None:
@@ -74,15 +69,6 @@ def replace_sync_epoch(database_path: Path) -> None:
 def copy_referenced_files(source: Settings, target: Settings) -> None:
     """A file is stored before its row commits and never changes, so `source` has all that `target` names."""
     target.files_directory.mkdir(mode=0o700)
-    for storage_path in list_storage_paths(target.database_path):
+    for storage_path in read_storage_paths(target.database_path):
         shutil.copyfile(source.files_directory / storage_path, target.files_directory / storage_path)
         flush_to_disk(target.files_directory / storage_path)
-
-
-def list_storage_paths(database_path: Path) -> list[str]:
-    with closing(sqlite3.connect(database_path)) as connection:
-        return [
-            storage_path
-            for (table_name,) in connection.execute(FILE_TABLES_QUERY)
-            for (storage_path,) in connection.execute(f'SELECT storage_path FROM "{table_name}"')
-        ]

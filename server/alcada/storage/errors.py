@@ -22,9 +22,3 @@ class UnsupportedFileTypeError(ApiError):
     status_code = 415
     code = "unsupported_file_type"
     message = "This type of file is not accepted. Use PDF, an image, Word, Excel, CSV, text, XML, ZIP or P7S."
-
-
-class StorageFullError(ApiError):
-    status_code = 507
-    code = "storage_full"
-    message = "The server has no space left for this file. Tell your administrator."

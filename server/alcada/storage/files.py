@@ -2,28 +2,31 @@
 
 import os
 from collections.abc import Iterator
-from contextlib import contextmanager, suppress
-from datetime import timedelta
+from contextlib import contextmanager
 from pathlib import Path
 
-from alcada.core.clock import get_current_time
+from alcada.core.disk_space import translate_disk_full_errors
 from alcada.core.orm import generate_id
 from alcada.core.settings import Settings
 
-MAX_TEMPORARY_FILE_AGE = timedelta(hours=1)
-
 
 def generate_file_path(settings: Settings) -> Path:
-    return settings.files_directory / generate_id()
+    """Return an unused path. Its marker makes the cleanup job remove the file if no row comes to name it."""
+    storage_name = generate_id()
+    with translate_disk_full_errors():
+        settings.markers_directory.mkdir(mode=0o700, exist_ok=True)
+        (settings.markers_directory / storage_name).touch()
+    return settings.files_directory / storage_name
 
 
 @contextmanager
 def reserve_temporary_path(settings: Settings) -> Iterator[Path]:
     """Yield an unused path on the volume of the stored files, and remove what is left there on exit."""
-    settings.temporary_directory.mkdir(mode=0o700, exist_ok=True)
     temporary_path = settings.temporary_directory / generate_id()
     try:
-        yield temporary_path
+        with translate_disk_full_errors():
+            settings.temporary_directory.mkdir(mode=0o700, exist_ok=True)
+            yield temporary_path
     finally:
         temporary_path.unlink(missing_ok=True)
 
@@ -49,13 +52,3 @@ def flush_to_disk(path: Path) -> None:
         os.fsync(descriptor)
     finally:
         os.close(descriptor)
-
-
-def remove_abandoned_files(settings: Settings) -> None:
-    """Remove the temporary files that a killed process left behind."""
-    cutoff_timestamp = (get_current_time() - MAX_TEMPORARY_FILE_AGE).timestamp()
-    for path in settings.temporary_directory.glob("*"):
-        # A running upload may rename its file between the listing and `stat`.
-        with suppress(FileNotFoundError):
-            if path.stat().st_mtime < cutoff_timestamp:
-                path.unlink()

@@ -5,7 +5,6 @@ from typing import Annotated, TypeVar
 
 import aiofiles
 from fastapi import Depends, Request, UploadFile
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 from starlette.concurrency import run_in_threadpool
 
@@ -18,7 +17,6 @@ from alcada.core.errors import ApiError
 from alcada.storage.files import generate_file_path, move_file_durably, reserve_temporary_path
 from alcada.storage.metadata import FileMetadata
 from alcada.storage.schemas import StoredFileRecord
-from alcada.uploads.route import is_disk_full_error
 from alcada.uploads.schemas import UploadForm
 
 CHUNK_SIZE_BYTES = 1024 * 1024
@@ -54,10 +52,9 @@ class UploadContext:
             record = await run_in_threadpool(
                 lambda: writer.call_service(response_type, add_row, form, metadata, file_path.name)
             )
-        except (ApiError, OperationalError) as error:
-            # After any other failure the row may have committed, so its file must stay.
-            if isinstance(error, ApiError) or is_disk_full_error(error):
-                await run_in_threadpool(file_path.unlink)
+        # After any other failure the row may have committed, so the cleanup job decides.
+        except ApiError:
+            await run_in_threadpool(file_path.unlink)
             raise
 
         is_replay = record.storage_path != file_path.name

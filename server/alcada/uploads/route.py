@@ -1,13 +1,9 @@
-import errno
-import logging
-import sqlite3
 from collections.abc import Callable, Coroutine
 from typing import Any
 
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 from fastapi.security import HTTPBearer
-from sqlalchemy.exc import OperationalError
 from starlette.concurrency import run_in_threadpool
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
@@ -15,13 +11,12 @@ from starlette.requests import ClientDisconnect
 from alcada.auth.dependencies import get_bearer_token
 from alcada.auth.sessions import authenticate_token
 from alcada.core.dependencies import get_database, get_settings
+from alcada.core.disk_space import translate_disk_full_errors
 from alcada.core.middleware import set_body_limit
-from alcada.storage.errors import FileTooLargeError, StorageFullError
+from alcada.storage.errors import FileTooLargeError
 
 FORM_OVERHEAD_BYTES = 64 * 1024
 MAX_FIELD_COUNT = 20
-
-logger = logging.getLogger(__name__)
 
 
 class UploadRoute(APIRoute):
@@ -34,14 +29,8 @@ class UploadRoute(APIRoute):
 
         async def handle_upload(request: Request) -> Response:
             await authenticate_request(request)
-            try:
-                await receive_form(request, self.size_error)
-                return await call_endpoint(request)
-            except (OSError, OperationalError) as error:
-                if not is_disk_full_error(error):
-                    raise
-                logger.exception("Upload to %s failed because the disk is full", request.url.path)
-                raise StorageFullError from error
+            await receive_form(request, self.size_error)
+            return await call_endpoint(request)
 
         return handle_upload
 
@@ -57,16 +46,11 @@ async def receive_form(request: Request, size_error: type[FileTooLargeError]) ->
     """Parse the body. `request` caches the form for the endpoint, with the file spooled to disk."""
     set_body_limit(request, size_error.max_size_bytes + FORM_OVERHEAD_BYTES)
     try:
-        await request.form(max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=FORM_OVERHEAD_BYTES)
+        with translate_disk_full_errors():
+            await request.form(max_files=1, max_fields=MAX_FIELD_COUNT, max_part_size=FORM_OVERHEAD_BYTES)
     except ClientDisconnect as error:
         raise HTTPException(400, "The upload was interrupted.") from error
     except HTTPException as error:
         if error.status_code == size_error.status_code:
             raise size_error from error
         raise
-
-
-def is_disk_full_error(error: OSError | OperationalError) -> bool:
-    if isinstance(error, OSError):
-        return error.errno in (errno.ENOSPC, errno.EDQUOT)
-    return isinstance(error.orig, sqlite3.Error) and error.orig.sqlite_errorcode == sqlite3.SQLITE_FULL

@@ -10,6 +10,7 @@ from alcada.core.schemas import (
     LongText,
     MediumText,
     RecordId,
+    RecordIds,
     RequiredShortText,
     SyncedRecord,
     Timestamp,
@@ -17,13 +18,7 @@ from alcada.core.schemas import (
 )
 from alcada.visits.models import MAX_VISIT_MEDIA_COUNT, VisitSyncState
 
-
-def remove_duplicates(media_ids: list[str]) -> list[str]:
-    return list(dict.fromkeys(media_ids))
-
-
 Address = Annotated[MediumText | None, AfterValidator(lambda address: address or None)]
-MediaIds = Annotated[list[RecordId], AfterValidator(remove_duplicates)]
 
 
 class VisitCreate(ApiModel):
@@ -37,7 +32,7 @@ class VisitCreate(ApiModel):
     purpose: RequiredShortText
     findings: LongText = ""
     next_steps: LongText = ""
-    media_ids: MediaIds = Field(
+    media_ids: RecordIds = Field(
         default_factory=list,
         description=f"The ids of at most {MAX_VISIT_MEDIA_COUNT} files that will follow, in display order.",
     )
@@ -54,7 +49,7 @@ class VisitUpdate(UpdateModel):
     purpose: RequiredShortText = OMITTED
     findings: LongText = OMITTED
     next_steps: LongText = OMITTED
-    discarded_media_ids: MediaIds = Field(
+    discarded_media_ids: RecordIds = Field(
         default_factory=list,
         exclude=True,
         description="Announced files that will not be uploaded. Sent alone, it ignores and keeps `version`.",

@@ -1,6 +1,6 @@
 import pytest
 
-from alcada.documents.service import attach_generated_pdf
+from alcada.documents.generated import attach_generated_pdf, store_generated_pdf
 from alcada.leads.models import Lead
 from alcada.storage.errors import MEGABYTE
 from tests.support.clients import read_error, read_json, update_row
@@ -15,16 +15,9 @@ def document(agent_client, lead):
 
 @pytest.fixture
 def minutes_extract(agent_client, database, settings, lead):
+    pdf = store_generated_pdf(settings, "extract.pdf", PDF_CONTENT)
     with database.begin_write() as db_session:
-        return attach_generated_pdf(
-            db_session,
-            agent_client.actor,
-            settings,
-            lead_id=lead["id"],
-            title="Minutes extract",
-            file_name="extract.pdf",
-            content=PDF_CONTENT,
-        )
+        return attach_generated_pdf(db_session, agent_client.actor, pdf, lead_id=lead["id"], title="Extract")
 
 
 def test_any_member_receives_the_document(voter_client, document):

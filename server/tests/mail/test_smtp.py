@@ -1,10 +1,11 @@
+from email import message_from_string
 from smtplib import SMTPNotSupportedError
 from ssl import SSLCertVerificationError
 from threading import Thread
 
 import pytest
 
-from alcada.mail.message import build_message
+from alcada.mail.message import MESSAGE_POLICY, build_message
 from alcada.mail.queue import queue_mail, send_queued_mail
 from alcada.mail.smtp import SmtpMailer, SmtpSettings
 from tests.support.mail import build_mail_content, read_mail_body
@@ -65,3 +66,17 @@ def test_server_without_tls_is_refused(listener, certificate_paths):
 
     with pytest.raises(SMTPNotSupportedError):
         mailer.send_message(build_message("ana@example.com", build_mail_content()))
+
+
+@pytest.mark.parametrize(("second_subject", "expected_count"), [("Agenda", 1), ("Minutes", 2)])
+def test_only_copies_of_one_mail_share_a_message_id(
+    listener, certificate_paths, second_subject, expected_count
+):
+    mailer = build_mailer(listener, certificate_paths.ca_certificate)
+
+    for subject in ("Agenda", second_subject):
+        mailer.send_message(
+            message_from_string(f"To: ana@example.com\nSubject: {subject}\n\n", policy=MESSAGE_POLICY)
+        )
+
+    assert len({message["Message-ID"] for message in listener.messages}) == expected_count
