@@ -1,5 +1,3 @@
-import shutil
-
 import pytest
 from fastapi.testclient import TestClient
 from hypothesis import settings as hypothesis_settings
@@ -9,14 +7,15 @@ from alcada.app import create_app
 from alcada.core.actor import Role
 from alcada.core.i18n import Language
 from alcada.core.migration import migrate_database
-from alcada.core.settings import Settings
 from dev.certificates import ensure_certificates
 from tests.support.clients import BASE_URL, create_member_client
 from tests.support.leads import create_lead
 from tests.support.mail import FakeMailer
+from tests.support.settings import create_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+hypothesis_settings.register_profile("thorough", hypothesis_settings(), max_examples=2000)
 
 
 @pytest.fixture(scope="session")
@@ -33,10 +32,7 @@ def certificate_paths(tmp_path_factory):
 
 @pytest.fixture
 def settings(tmp_path, migrated_database_path):
-    settings = Settings(secret_key="k" * 32, public_url=BASE_URL, data_directory=tmp_path / "data")
-    settings.data_directory.mkdir()
-    shutil.copy(migrated_database_path, settings.database_path)
-    return settings
+    return create_settings(tmp_path / "data", migrated_database_path)
 
 
 @pytest.fixture

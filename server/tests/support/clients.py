@@ -39,3 +39,7 @@ def update_row(database, model, row_id, **column_values):
         row = db_session.get_one(model, row_id)
         for name, value in column_values.items():
             setattr(row, name, value)
+
+
+def list_synced_records(client, collection):
+    return read_json(client.get("/sync"))[collection]

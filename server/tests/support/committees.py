@@ -4,7 +4,7 @@ from uuid import uuid4
 from alcada.committees.models import MeetingAttachment
 from alcada.core.clock import get_current_time
 from alcada.mail.queue import send_queued_mail
-from tests.support.clients import read_json
+from tests.support.clients import list_synced_records, read_json
 from tests.support.mail import FakeMailer
 
 TERMS = {
@@ -65,7 +65,7 @@ def get_item_lead(client, agenda_item):
 
 
 def list_agenda_items(client, committee):
-    agenda_items = sorted(read_json(client.get("/sync"))["agendaItems"], key=lambda item: item["order"])
+    agenda_items = sorted(list_synced_records(client, "agendaItems"), key=lambda item: item["order"])
     return [item for item in agenda_items if item["committeeId"] == committee["id"]]
 
 
@@ -97,7 +97,7 @@ def download_minutes(client, committee):
 
 
 def list_documents(client):
-    return read_json(client.get("/sync"))["documents"]
+    return list_synced_records(client, "documents")
 
 
 def download_extract(client, agenda_item):
