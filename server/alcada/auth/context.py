@@ -9,7 +9,10 @@ from sqlalchemy.orm import Session
 
 from alcada.auth.idempotency import IdempotentRequest, find_response_json, store_response_json
 from alcada.core.actor import Actor
+from alcada.core.changes import SyncedModel, Tombstone
 from alcada.core.database import Database
+from alcada.core.records import retire_unused_id
+from alcada.core.schemas import Deletion
 
 ResponseT = TypeVar("ResponseT", bound=BaseModel)
 ServiceParameters = ParamSpec("ServiceParameters")
@@ -56,3 +59,15 @@ class WriteContext:
             if request:
                 store_response_json(db_session, request, response.model_dump_json())
             return response
+
+    def delete_record(
+        self,
+        model: type[SyncedModel],
+        service_function: Callable[[Session, Actor, str], Tombstone],
+        record_id: str,
+    ) -> Deletion:
+        """Call `service_function`, and refuse the record's creation should that still be in flight."""
+        # In its own transaction, which the `NotFoundError` of `service_function` does not roll back.
+        with self.database.begin_write() as db_session:
+            retire_unused_id(db_session, model, record_id)
+        return self.call_service(Deletion, service_function, record_id)

@@ -1,16 +1,27 @@
 """Operations that the services of all synced records share."""
 
+import re
 from collections.abc import Mapping
 from typing import Any, TypedDict, TypeVar
 
 from sqlalchemy import Select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Mapped, Session, mapped_column
 
 from alcada.core.changes import SyncedModel
 from alcada.core.errors import NotFoundError, RecordIdInUseError
 from alcada.core.orm import Base, generate_id
+from alcada.core.schemas import UUID_PATTERN
 
 ModelT = TypeVar("ModelT", bound=Base)
+
+
+class RetiredId(Base):
+    """The id of a record that was deleted before it was created."""
+
+    __tablename__ = "retired_ids"
+
+    table_name: Mapped[str] = mapped_column(primary_key=True)
+    record_id: Mapped[str] = mapped_column(primary_key=True)
 
 
 class FieldChange(TypedDict):
@@ -30,9 +41,15 @@ def allocate_record_id(db_session: Session, model: type[SyncedModel], requested_
     """Return the client's `requested_id` if it is unused, or a new id if the client sent none."""
     if requested_id is None:
         return generate_id()
-    if db_session.get(model, requested_id) is not None:
+    if db_session.get(model, requested_id) or db_session.get(RetiredId, (model.__tablename__, requested_id)):
         raise RecordIdInUseError(record_id=requested_id)
     return requested_id
+
+
+def retire_unused_id(db_session: Session, model: type[SyncedModel], record_id: str) -> None:
+    """Make `allocate_record_id` refuse `record_id` even though no row of `model` has it."""
+    if re.fullmatch(UUID_PATTERN, record_id) and db_session.get(model, record_id) is None:
+        db_session.merge(RetiredId(table_name=model.__tablename__, record_id=record_id))
 
 
 def compute_changes(record: Base, field_values: Mapping[str, Any]) -> dict[str, FieldChange]:

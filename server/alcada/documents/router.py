@@ -7,6 +7,7 @@ from alcada.auth.dependencies import Reader, Writer
 from alcada.core.dependencies import AppSettings
 from alcada.core.schemas import Deletion
 from alcada.documents import queries, service
+from alcada.documents.models import Document
 from alcada.documents.schemas import DocumentRecord, DocumentUpload
 from alcada.storage.downloads import DOWNLOAD_RESPONSES, build_download_response
 from alcada.uploads.context import Uploader
@@ -32,4 +33,4 @@ def download_document(document_id: str, reader: Reader, settings: AppSettings) -
 
 @router.delete("/{document_id}")
 def delete_document(document_id: str, writer: Writer) -> Deletion:
-    return writer.call_service(Deletion, service.delete_document, document_id)
+    return writer.delete_record(Document, service.delete_document, document_id)

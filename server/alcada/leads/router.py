@@ -6,6 +6,7 @@ from alcada.auth.dependencies import Reader, Writer
 from alcada.core.pagination import Page, PageQuery
 from alcada.core.schemas import Deletion
 from alcada.leads import queries, service
+from alcada.leads.models import Lead
 from alcada.leads.schemas import LeadCreate, LeadRecord, LeadSearchQuery, LeadUpdate
 
 router = APIRouter(prefix="/leads", tags=["leads"])
@@ -38,4 +39,4 @@ def update_lead(lead_id: str, payload: LeadUpdate, writer: Writer) -> LeadRecord
 
 @router.delete("/{lead_id}")
 def delete_lead(lead_id: str, writer: Writer) -> Deletion:
-    return writer.call_service(Deletion, service.delete_lead, lead_id)
+    return writer.delete_record(Lead, service.delete_lead, lead_id)

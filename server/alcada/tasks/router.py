@@ -6,6 +6,7 @@ from alcada.auth.dependencies import Reader, Writer
 from alcada.core.pagination import Page, PageQuery
 from alcada.core.schemas import Deletion
 from alcada.tasks import queries, service
+from alcada.tasks.models import Task
 from alcada.tasks.schemas import TaskCreate, TaskRecord, TaskUpdate
 
 router = APIRouter(prefix="/tasks", tags=["tasks"])
@@ -28,4 +29,4 @@ def update_task(task_id: str, payload: TaskUpdate, writer: Writer) -> TaskRecord
 
 @router.delete("/{task_id}")
 def delete_task(task_id: str, writer: Writer) -> Deletion:
-    return writer.call_service(Deletion, service.delete_task, task_id)
+    return writer.delete_record(Task, service.delete_task, task_id)

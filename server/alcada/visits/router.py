@@ -6,6 +6,7 @@ from alcada.auth.dependencies import Reader, Writer
 from alcada.core.pagination import Page
 from alcada.core.schemas import Deletion
 from alcada.visits import queries, service
+from alcada.visits.models import Visit
 from alcada.visits.schemas import VisitCreate, VisitQuery, VisitRecord, VisitUpdate
 
 router = APIRouter(prefix="/visits", tags=["visits"])
@@ -28,4 +29,4 @@ def update_visit(visit_id: str, payload: VisitUpdate, writer: Writer) -> VisitRe
 
 @router.delete("/{visit_id}")
 def delete_visit(visit_id: str, writer: Writer) -> Deletion:
-    return writer.call_service(Deletion, service.delete_visit, visit_id)
+    return writer.delete_record(Visit, service.delete_visit, visit_id)

@@ -54,6 +54,12 @@ def upgrade() -> None:
         op.f("ix_queued_mails_next_attempt_at"), "queued_mails", ["next_attempt_at"], unique=False
     )
     op.create_table(
+        "retired_ids",
+        sa.Column("table_name", sa.String(), nullable=False),
+        sa.Column("record_id", sa.String(), nullable=False),
+        sa.PrimaryKeyConstraint("table_name", "record_id", name=op.f("pk_retired_ids")),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.String(), nullable=False),
         sa.Column("email", sa.String(), nullable=False),
