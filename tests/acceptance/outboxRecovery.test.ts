@@ -82,7 +82,7 @@ describe('a lead created offline with a number that a colleague has just registe
   test('links to the existing lead', async () => {
     await createDuplicateWithTask('Engenho Cana Doce');
 
-    await pressControl('button', /This number is already registered.*Open Engenho Cana Doce/);
+    await pressControl('button', 'Open Engenho Cana Doce');
 
     expect(await screen.findByText('Engenho Cana Doce')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: 'Activity' })).toBeOnTheScreen();

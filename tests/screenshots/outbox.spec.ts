@@ -21,7 +21,11 @@ test.beforeAll(async () => {
   [visit] = (await apiClient.get('/visits', { params: { leadId: lead.id } })).data.items;
 });
 
-test.beforeEach(({ page }) => signInToPreview(page, 'agent'));
+test.beforeEach(async ({ page, t }) => {
+  await signInToPreview(page, 'agent');
+  await page.getByRole('tab', { name: t('app:tabs.Settings') }).click();
+  await page.getByText(t('outbox:statuses.synced')).waitFor();
+});
 
 function markRefused(change: Change, code: string, currentRecord?: ErrorBody['currentRecord']) {
   const status = code === 'version_conflict' ? 'conflict' : 'refused';
@@ -50,7 +54,7 @@ function buildVideoUpload(): Change {
 
 async function openPendingUploads(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('app:tabs.Settings') }).click();
-  await page.getByRole('button', { name: `${t('outbox:title')}:` }).click();
+  await page.getByRole('button', { name: new RegExp(`^${t('outbox:title')}`) }).click();
   await page.getByRole('heading', { name: t('outbox:title') }).waitFor();
 }
 

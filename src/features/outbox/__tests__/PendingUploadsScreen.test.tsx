@@ -5,6 +5,7 @@ import {
   buildTaskCreation,
   buildVisitChanges,
 } from '../../../../tests/support/changes';
+import { FakeFileStore } from '../../../../tests/support/device';
 import { buildLead, buildMediaItem, buildTask, buildVisit } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import * as listItemModule from '../../../shared/ui/lists/ListItem';
@@ -116,6 +117,17 @@ describe('Sync now', () => {
   });
 });
 
+it('offers Retry after the fifth failed attempt', async () => {
+  const { server, queueChanges } = await renderPendingUploads();
+  server.setError('POST /tasks', 500);
+  await queueChanges([buildTaskCreation()]);
+
+  await act(() => jest.advanceTimersByTimeAsync(5_000 + 30_000 + 300_000 + 300_000));
+
+  expect(screen.getByText(/It is safe on this phone/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Retry: Call back' })).toBeOnTheScreen();
+});
+
 describe('a refused entry', () => {
   async function renderRefusedTask() {
     const app = await renderPendingUploads();
@@ -163,6 +175,24 @@ describe('a refused entry', () => {
 
     expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Discard: Call back' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    { route: 'POST /leads', title: 'Transportes Ipê', changes: [buildLeadCreation()] },
+    { route: 'POST /tasks', title: 'Call back', changes: [buildTaskCreation()] },
+    {
+      route: 'POST /visits',
+      title: 'Plant inspection',
+      changes: buildVisitChanges(LEAD.id, new FakeFileStore(), 0),
+    },
+  ])('opens in its form after $route is refused', async ({ route, title, changes }) => {
+    const { server, queueChanges } = await renderPendingUploads();
+    server.setError(route, 422, { code: 'validation_failed' });
+    await queueChanges(changes);
+
+    await pressButton(`Edit: ${title}`);
+
+    expect(screen.getByDisplayValue(title)).toBeOnTheScreen();
   });
 
   it('shows its text for copying after its record is gone', async () => {

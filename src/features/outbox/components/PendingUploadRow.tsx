@@ -32,10 +32,22 @@ export const PendingUploadRow = memo(function PendingUploadRow({
   const tone = problem?.tone ?? SYNC_STATE_STYLES[syncState].tone;
   const stateLabel = primaryEntry.status === 'conflict' ? t('conflict') : t(`common:syncStates.${syncState}`);
 
+  const subtitle = (
+    <>
+      {progress ? describeProgress(progress) : summary}
+      {waitReason && (
+        <AppText variant="secondary" tone="warning">
+          {'\n'}
+          {t(`waitReasons.${waitReason}`, { time: formatTime(primaryEntry.nextAttemptAtMs) })}
+        </AppText>
+      )}
+    </>
+  );
+
   return (
     <ListItem
       title={title}
-      subtitle={progress ? describeProgress(progress) : summary}
+      subtitle={subtitle}
       icon={getUploadIcon(upload)}
       iconTone={syncState === 'local' ? 'neutral' : tone}
       trailing={<Badge label={stateLabel} tone={tone} />}
@@ -47,11 +59,6 @@ export const PendingUploadRow = memo(function PendingUploadRow({
           value={progress.sentBytes / progress.totalBytes}
           label={t('progress.label', { title })}
         />
-      )}
-      {waitReason && (
-        <AppText variant="secondary" tone="muted">
-          {t(`waitReasons.${waitReason}`, { time: formatTime(primaryEntry.nextAttemptAtMs) })}
-        </AppText>
       )}
       {problem && (
         <RecoveryPanel

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatNumber } from '../../../shared/lib';
 import { useStackNavigation } from '../../../shared/navigation';
-import { Badge, ListGroup, ListItem } from '../../../shared/ui';
+import { ListGroup, ListItem } from '../../../shared/ui';
 import { useAppSelector } from '../../../store';
 import { useLastSyncLabel } from '../hooks/useLastSyncLabel';
 import { OVERALL_STATUS_STYLES, selectOverallStatus, selectPendingCount } from '../model/syncSummary';
@@ -20,9 +19,9 @@ export function SyncStatusGroup({ title }: { title: string }): ReactNode {
       <ListItem icon={icon} iconTone={tone} title={t(`statuses.${status}`)} subtitle={lastSyncLabel} />
       <ListItem
         icon="upload-cloud"
+        iconTone={pendingCount > 0 ? tone : 'brand'}
         title={t('title')}
-        aria-label={`${t('title')}: ${pendingCount}`}
-        trailing={<Badge label={formatNumber(pendingCount)} tone={pendingCount > 0 ? tone : 'neutral'} />}
+        subtitle={t('pendingCount', { count: pendingCount })}
         hasChevron
         onPress={() => navigation.navigate('PendingUploads')}
       />

@@ -4,6 +4,7 @@ import { ADMIN, AGENT, buildLead, SECRETARY, VOTER } from '../../../../tests/sup
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { draftChanged, selectEntries, selectIsSignedIn } from '../../../store';
 import { saveChanges } from '../../../sync';
+import { loadDraft, storeDraft } from '../../visits/model/drafts';
 
 const LEAD = buildLead();
 
@@ -58,7 +59,7 @@ describe('the sync status', () => {
 
     await act(() => store.dispatch(saveChanges([buildTaskCreation()])));
 
-    expect(screen.getByRole('button', { name: 'Pending uploads: 2' })).toBeOnTheScreen();
+    expect(screen.getByText('2 changes not sent')).toBeOnTheScreen();
   });
 });
 
@@ -133,6 +134,17 @@ describe('signing out', () => {
     await pressButton(/Review pending uploads/);
 
     await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('PendingUploads'));
+  });
+
+  it('offers to finish a visit draft when the outbox is empty', async () => {
+    const { store } = await renderSettings();
+    const draft = { ...store.dispatch(loadDraft(LEAD.id)), findings: 'Two shifts running' };
+    await act(async () => store.dispatch(storeDraft(draft)));
+
+    await pressButton('Sign out');
+    await pressButton(/Finish your visit report/);
+
+    expect(await screen.findByDisplayValue('Two shifts running')).toBeOnTheScreen();
   });
 
   it('keeps the session and the unsent work when the confirmation is cancelled', async () => {

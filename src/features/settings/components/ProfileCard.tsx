@@ -14,7 +14,7 @@ export function ProfileCard(): ReactNode {
   return (
     <Card>
       <View accessible style={styles.identity}>
-        <Avatar name={user.name} size="large" />
+        <Avatar name={user.name} size="large" tone="brand" />
         <View style={styles.names}>
           <AppText variant="heading">{user.name}</AppText>
           <AppText variant="secondary" tone="muted">

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../../shared/api';
-import { Button, showToast, useConfirmation } from '../../../shared/ui';
+import { ActionSheet, Button, showToast, useConfirmation, type SheetAction } from '../../../shared/ui';
 import { selectHasUnsentWork, useAppDispatch, useAppSelector } from '../../../store';
 import { signOut } from '../../../sync';
-import { UnsentWorkSheet } from './UnsentWorkSheet';
+import { useReviewActions } from '../hooks/useReviewActions';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation('settings', { keyPrefix: 'signOut' });
@@ -12,6 +12,7 @@ export function SignOutButton(): ReactNode {
   const requestConfirmation = useConfirmation();
   const hasUnsentWork = useAppSelector(selectHasUnsentWork);
   const isOnline = useAppSelector((state) => state.syncStatus.isOnline);
+  const reviewActions = useReviewActions();
   const [isWarningVisible, setIsWarningVisible] = useState(false);
 
   async function completeSignOut(): Promise<void> {
@@ -44,13 +45,22 @@ export function SignOutButton(): ReactNode {
     }
   }
 
+  const discardAction: SheetAction = {
+    label: t('unsentWork.discard'),
+    icon: 'log-out',
+    isDestructive: true,
+    onPress: () => confirmSignOut('unsentWork'),
+  };
+
   return (
     <>
       <Button variant="destructive" icon="log-out" label={t('label')} onPress={startSignOut} />
-      <UnsentWorkSheet
+      <ActionSheet
         isVisible={isWarningVisible}
+        title={t('unsentWork.title')}
+        subtitle={t('unsentWork.subtitle')}
+        actions={[...reviewActions, discardAction]}
         onClose={() => setIsWarningVisible(false)}
-        onDiscard={() => confirmSignOut('unsentWork')}
       />
     </>
   );

@@ -2,8 +2,11 @@ import type { outbox as english } from '../en/outbox';
 
 export const outbox: typeof english = {
   title: 'Envios pendentes',
-  lastSynced: 'Sincronizado: {{dateTime}}',
+  lastSynced: 'Última sincronização: {{dateTime}}',
   neverSynced: 'Ainda não sincronizado',
+  pendingCount_zero: 'Nenhum',
+  pendingCount_one: '1 alteração não enviada',
+  pendingCount_other: '{{count}} alterações não enviadas',
   syncNow: 'Sincronizar agora',
   offlineHint: 'Conecte-se para sincronizar.',
   conflict: 'Conflito',
@@ -82,10 +85,10 @@ export const outbox: typeof english = {
     files: 'Arquivo {{fileNumber}} de {{fileCount}} · {{sizeProgress}}',
   },
   waitReasons: {
-    lead: 'Aguarda o envio do lead.',
-    earlierChange: 'Aguarda o envio da sua alteração anterior.',
-    backoff: 'Não foi possível enviar. Nova tentativa às {{time}}.',
-    queue: 'Aguarda os envios anteriores.',
+    lead: 'Aguarda o envio do lead',
+    earlierChange: 'Aguarda a alteração anterior',
+    backoff: 'Nova tentativa às {{time}}',
+    queue: 'Aguarda a vez',
   },
   problems: {
     failed: '{{reason}} Está tudo salvo neste celular.',
