@@ -26,6 +26,10 @@ def render_item_page(
     return console.render_page("analysis_item.html", context, form.status_code)
 
 
+def redirect_to_criteria(agenda_item_id: str, notice_name: str) -> Response:
+    return build_redirect(f"{router.prefix}/{agenda_item_id}#criteria", notice_name)
+
+
 @router.get("")
 def show_items(console: Console) -> Response:
     agenda_items = console.run_query(analyst_criteria.list_editable_items)
@@ -46,7 +50,7 @@ def add_criterion(console: Console, agenda_item_id: str) -> Response:
     except (ValidationError, ApiError) as error:
         form = build_refused_form(field_values, error, console.language)
         return render_item_page(console, agenda_item_id, form)
-    return build_redirect(f"{router.prefix}/{agenda_item_id}", "criterion_saved")
+    return redirect_to_criteria(agenda_item_id, "criterion_saved")
 
 
 @router.get("/{agenda_item_id}/criteria/{criterion_id}")
@@ -66,10 +70,10 @@ def update_criterion(console: Console, agenda_item_id: str, criterion_id: str) -
     except (ValidationError, ApiError) as error:
         form = build_refused_form(field_values, error, console.language)
         return render_item_page(console, agenda_item_id, form, criterion_id)
-    return build_redirect(f"{router.prefix}/{agenda_item_id}", "criterion_saved")
+    return redirect_to_criteria(agenda_item_id, "criterion_saved")
 
 
 @router.post("/{agenda_item_id}/criteria/{criterion_id}/remove")
 def remove_criterion(console: Console, agenda_item_id: str, criterion_id: str) -> Response:
     console.run_command(analyst_criteria.remove_criterion, agenda_item_id, criterion_id)
-    return build_redirect(f"{router.prefix}/{agenda_item_id}", "criterion_removed")
+    return redirect_to_criteria(agenda_item_id, "criterion_removed")

@@ -66,7 +66,7 @@ def fetch_audit_page(db_session: Session, actor: Actor, query: AuditQuery, time_
         .outerjoin(Lead, Lead.id == AuditEvent.lead_id)
         .outerjoin(Committee, Committee.id == AuditEvent.record_id)
         .where(AuditEvent.org_id == actor.org_id, *iterate_conditions(query, time_zone))
-        .order_by(AuditEvent.id.desc())
+        .order_by(AuditEvent.occurred_at.desc(), AuditEvent.id.desc())
         .offset((query.page - 1) * PAGE_SIZE)
         .limit(PAGE_SIZE + 1)
     ).all()

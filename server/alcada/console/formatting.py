@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 from babel import dates, numbers
 
 from alcada.core.i18n import Language, format_amount
+from alcada.scoring.explanations import get_messages
 from alcada.scoring.schemas import Ratio
 from alcada.spreadsheets.labels import get_labels
 
@@ -24,6 +25,9 @@ class Formatter:
 
     def format_number(self, value: float, pattern: str = "#,##0") -> str:
         return numbers.format_decimal(value, pattern, locale=self.language.babel_locale)
+
+    def format_ratio_name(self, key: str) -> str:
+        return get_messages("ratio_names", self.language)[key]
 
     def format_ratio(self, ratio: Ratio) -> str:
         if ratio.value is None:

@@ -35,7 +35,7 @@
   {% endif %}
 </section>
 
-<div class="columns">
+<div id="criteria" class="columns">
   <section class="card stack">
     {{ components.heading(t("analysis.analyst_criteria"), t("analysis.analyst_criteria_hint")) }}
     {% for criterion in analyst_criteria if criterion.id != edited_criterion_id %}

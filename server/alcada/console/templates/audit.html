@@ -19,7 +19,7 @@
   {% set actor_name = member_names[event.actor_id] if event.actor_id else t("audit.operator") %}
   {% set meeting_name = entry.meeting_time and t("common.meeting", time=formatter.format_timestamp(entry.meeting_time)) %}
   {% set subject = entry.company_name or meeting_name or member_names.get(event.record_id) %}
-  <li class="row audit-entry">
+  <li class="row top-aligned">
     {{ components.avatar(actor_name, "neutral") }}
     <div class="row-content">
       <div class="row-text">

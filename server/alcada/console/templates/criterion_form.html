@@ -1,9 +1,9 @@
-<form class="stack separated" method="post">
+<form class="stack separated" method="post" action="{{ request.url.path }}">
   {{ ui.csrf_field() }}
-  {# The focus scrolls to a form that is being edited or was refused. #}
+  {# The focus scrolls to a form that is being edited or has a field error. #}
   {{ fields.text(
     form, "name", t("analysis.criterion"), required="", maxlength=200, autocomplete="off",
-    placeholder=t("analysis.criterion_example"), autofocus="" if form.field_values else none
+    placeholder=t("analysis.criterion_example"), autofocus="" if form.field_values and not form.error_message else none
   ) }}
   <fieldset>
     <legend>{{ t("fields.result") }}</legend>

@@ -21,7 +21,7 @@
 <div class="list-heading">{{ components.heading(t("import.refused"), t("import.refused_hint")) }}</div>
 <ul class="card rows">
   {% for row in rows[:max_row_count] %}
-  <li class="row">
+  <li class="row top-aligned">
     {{ components.badge(t("import.row", number=row.number), "negative") }}
     <div class="row-text">
       <strong>{{ row.company_name | truncate(100, killwords=true, end="…") }}</strong>

@@ -15,10 +15,10 @@
       {% endfor %}
     </tbody>
     <tbody class="ratios">
-      {% for name in item.ratios | map(attribute="name") | unique %}
+      {% for key in item.ratios | map(attribute="key") | unique %}
       <tr>
-        <th scope="row">{{ name }}</th>
-        {% for ratio in item.ratios | reverse if ratio.name == name %}<td>{{ formatter.format_ratio(ratio) }}</td>{% endfor %}
+        <th scope="row">{{ formatter.format_ratio_name(key) }}</th>
+        {% for ratio in item.ratios | reverse if ratio.key == key %}<td>{{ formatter.format_ratio(ratio) }}</td>{% endfor %}
       </tr>
       {% endfor %}
     </tbody>

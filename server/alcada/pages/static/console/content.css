@@ -207,12 +207,12 @@ th:first-child {
   font-weight: 600;
 }
 
-.audit-entry,
-.audit-entry .row-content {
+.top-aligned,
+.top-aligned .row-content {
   align-items: baseline;
 }
 
-.audit-entry ins {
+ins {
   color: var(--text);
   text-decoration: none;
 }

@@ -119,11 +119,12 @@ form[aria-busy='true'] .button {
 }
 
 .filters .field:has([type='date']) {
-  flex-basis: 9rem;
+  flex-basis: 8.25rem;
 }
 
 .filters [type='date'] {
-  padding-inline: 8px;
+  padding-inline: 10px 6px;
+  font-size: 0.8125rem;
 }
 
 dialog {

@@ -100,6 +100,10 @@
     background: var(--card);
   }
 
+  .sections:has(a:only-child) {
+    display: none;
+  }
+
   .sections a {
     flex: auto;
     flex-direction: column;
