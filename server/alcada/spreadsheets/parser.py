@@ -65,6 +65,14 @@ def read_sheet(content: bytes) -> Sheet:
     return read_xlsx_sheet(content) if content.startswith(ZIP_SIGNATURE) else read_csv_sheet(content)
 
 
+def is_data_row(header: Header, row: Row) -> bool:
+    # Printed reports repeat their header on each page.
+    if row.number <= header.row.number or row.cells == header.row.cells:
+        return False
+    # An ignored column, such as a row counter, is often filled past the last lead.
+    return any(header.get_cell(row, field_name) for field_name in header.column_indexes)
+
+
 def parse_field_values(header: Header, row: Row) -> dict[str, Any]:
     field_values = {}
     reasons = []
@@ -101,8 +109,7 @@ def parse_lead_file(content: bytes) -> ParsedFile:
     sheet = read_sheet(content)
     header = find_best_header(sheet.rows)
     check_header(header)
-    # Printed reports repeat their header on each page.
-    rows = [row for row in sheet.rows if row.number > header.row.number and row.cells != header.row.cells]
+    rows = [row for row in sheet.rows if is_data_row(header, row)]
     if not rows:
         raise SpreadsheetError("no_rows")
 

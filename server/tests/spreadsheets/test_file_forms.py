@@ -33,6 +33,7 @@ EQUIVALENT_FILES = {
     "repeated header": build_csv([HEADER, ROW, HEADER]),
     "reversed columns": build_csv([HEADER[::-1], ROW[::-1]]),
     "extra columns": build_csv([["Valor", *HEADER, "Cidade"], ["7", *ROW, "Goiânia"]]),
+    "numbered blank rows": build_csv([["Nº", *HEADER], ["1", *ROW], ["2"]]),
     "CNPJ and CPF columns": build_csv(
         [["CPF", "CNPJ", HEADER[0], *HEADER[2:]], ["", ROW[1], ROW[0], *ROW[2:]]]
     ),
