@@ -30,11 +30,6 @@ def begin_sign_in(
         yield db_session, user.id
 
 
-def authenticate_user(database: Database, credentials: Credentials, client_address: str) -> str:
-    with begin_sign_in(database, credentials, client_address) as (_, user_id):
-        return user_id
-
-
 def verify_credentials(database: Database, credentials: Credentials, client_address: str) -> User:
     """Argon2 runs outside any transaction."""
     with attempt_semaphore:

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from fastapi import Depends, Request, Response
 
-from alcada.auth.credentials import authenticate_user
+from alcada.auth.credentials import begin_sign_in
 from alcada.auth.errors import MembershipRequiredError, SignInError
 from alcada.auth.sessions import issue_token, revoke_token
 from alcada.auth.sign_in_page import SignInForm, get_client_address, render_sign_in_page
@@ -39,8 +39,7 @@ def create_session(
     request: Request, database: AppDatabase, settings: AppSettings, form: SignInForm
 ) -> Response:
     try:
-        user_id = authenticate_user(database, form, get_client_address(request))
-        with database.begin_write() as db_session:
+        with begin_sign_in(database, form, get_client_address(request)) as (db_session, user_id):
             token = issue_token(db_session, settings, user_id, CONSOLE_SESSION_LIFETIME)
         authenticate_console_token(database, settings, token)
     except (SignInError, MembershipRequiredError, PermissionDeniedError) as error:
