@@ -108,6 +108,10 @@ test('decision section for a secretary', async ({ page, t, captureScreen }) => {
   await page.getByRole('button', { name: t('committees:statuses.in_session') }).click();
   await page.getByText(OPEN_ITEM_NAME).click();
   await selectSection(page, t, 'decision');
+  // This section is shorter than the viewport, so the browser loses its position when the viewport grows.
+  await page
+    .getByTestId('decision-section')
+    .evaluate((element) => new ResizeObserver(() => element.scrollIntoView()).observe(element));
   await captureScreen('agenda-item-secretary');
 });
 

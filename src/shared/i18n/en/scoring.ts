@@ -72,16 +72,17 @@ export const scoring = {
     totalLiabilities: 'Total liabilities',
     retainedEarnings: 'Retained earnings or losses',
   },
+  // U+2060 prevents a line break inside the sign toggle's label.
   hints: {
     netSales: '“Receita líquida”: gross revenue less sales taxes, returns and discounts.',
-    operatingProfit: 'Before the financial result and income taxes. Tap +/− for a loss.',
-    netProfit: '“Lucro líquido do exercício”. Tap +/− for a loss.',
+    operatingProfit: 'Before the financial result and income taxes. Tap +/\u2060− for a loss.',
+    netProfit: '“Lucro líquido do exercício”. Tap +/\u2060− for a loss.',
     depreciation: 'The expense for the year, not the accumulated balance. Enter 0 if none.',
     currentAssets: '“Ativo circulante”: cash, receivables and inventory.',
     totalAssets: '“Ativo total”: current plus non-current assets.',
     currentLiabilities: '“Passivo circulante”: due within 12 months.',
     totalLiabilities: 'Current plus non-current liabilities. Do not include equity (“patrimônio líquido”).',
-    retainedEarnings: '“Reservas de lucros” less “prejuízos acumulados”. Tap +/− if negative.',
+    retainedEarnings: '“Reservas de lucros” less “prejuízos acumulados”. Tap +/\u2060− if negative.',
   },
   form: {
     title: 'Financial statement',

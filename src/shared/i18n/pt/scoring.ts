@@ -81,14 +81,14 @@ export const scoring: typeof english = {
   },
   hints: {
     netSales: 'Receita bruta menos impostos sobre vendas, devoluções e abatimentos.',
-    operatingProfit: 'Antes do resultado financeiro, do IRPJ e da CSLL. Toque em +/− para prejuízo.',
-    netProfit: 'Última linha da DRE. Toque em +/− para prejuízo.',
+    operatingProfit: 'Antes do resultado financeiro, do IRPJ e da CSLL. Toque em +/\u2060− para prejuízo.',
+    netProfit: 'Última linha da DRE. Toque em +/\u2060− para prejuízo.',
     depreciation: 'A despesa do exercício, não o saldo acumulado. Informe 0 se não houver.',
     currentAssets: 'Caixa, contas a receber e estoques.',
     totalAssets: 'Ativo circulante mais não circulante.',
     currentLiabilities: 'Obrigações que vencem em até 12 meses.',
     totalLiabilities: 'Passivo circulante mais não circulante. Não inclua o patrimônio líquido.',
-    retainedEarnings: 'Reservas de lucros menos prejuízos acumulados. Toque em +/− se for negativo.',
+    retainedEarnings: 'Reservas de lucros menos prejuízos acumulados. Toque em +/\u2060− se for negativo.',
   },
   form: {
     title: 'Demonstrações',
