@@ -6,7 +6,7 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from alcada.core.database import Database
 from alcada.core.error_handlers import register_error_handlers
-from alcada.core.middleware import BodyLimitMiddleware, HttpsOnlyMiddleware
+from alcada.core.middleware import BodyLimitMiddleware, FormCharsetMiddleware, HttpsOnlyMiddleware
 from alcada.core.settings import Settings
 from alcada.jobs import create_scheduler
 from alcada.mail.mailer import Mailer
@@ -39,6 +39,7 @@ def create_app(settings: Settings, mailer: Mailer | None) -> FastAPI:
     app.state.mailer = mailer
 
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(FormCharsetMiddleware)
     app.add_middleware(
         CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"], allow_headers=["*"]
     )

@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 
-from starlette.datastructures import MutableHeaders
+from python_multipart.multipart import parse_options_header
+from starlette.datastructures import Headers, MutableHeaders
 from starlette.exceptions import HTTPException
 from starlette.requests import Request
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
@@ -9,6 +10,7 @@ from starlette.websockets import WebSocketClose
 from alcada.core.error_handlers import ErrorBody, build_error_response
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
+FORM_CHARSETS = (b"utf-8", b"us-ascii", b"iso-8859-1")
 DEFAULT_HEADERS = {
     "Strict-Transport-Security": "max-age=31536000",
     "X-Content-Type-Options": "nosniff",
@@ -72,3 +74,23 @@ class BodyLimitMiddleware:
             return message
 
         await self.app(scope, receive_within_limit, send)
+
+
+@dataclass
+class FormCharsetMiddleware:
+    """Starlette decodes a form with any codec that it names; some raise, or produce lone surrogates."""
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "http" and has_unsupported_form_charset(Headers(scope=scope)):
+            body = ErrorBody(code="bad_request", message="The charset of a multipart body must be UTF-8.")
+            await build_error_response(400, body)(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)
+
+
+def has_unsupported_form_charset(headers: Headers) -> bool:
+    media_type, parameters = parse_options_header(headers.get("Content-Type"))
+    charset = parameters.get(b"charset", b"utf-8").lower()
+    return media_type.lower() == b"multipart/form-data" and charset not in FORM_CHARSETS

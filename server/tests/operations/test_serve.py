@@ -1,33 +1,15 @@
 """Runs the configuration of `serve` on a real loopback socket."""
 
 import logging
-import socket
 import ssl
-from contextlib import contextmanager
-from threading import Thread
 
 import httpx2
 import pytest
-import uvicorn
 
 from alcada.core.commands import CommandError
 from alcada.operations.logs import RedactingFormatter
 from alcada.operations.server import ListenerSettings, build_server_config
-
-
-@contextmanager
-def serve_app(app, **listener_fields):
-    """Yield the host and port. The socket already listens, so a request waits for startup."""
-    server = uvicorn.Server(build_server_config(app, ListenerSettings(**listener_fields)))
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        host, port = listening_socket.getsockname()
-        thread = Thread(target=server.run, args=[[listening_socket]])
-        thread.start()
-        try:
-            yield f"{host}:{port}"
-        finally:
-            server.should_exit = True
-            thread.join()
+from tests.support.live_server import serve_app
 
 
 def fetch_url(url, **options):

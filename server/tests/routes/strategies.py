@@ -64,6 +64,8 @@ EDGE_HEADER_VALUES = [
     b"multipart/form-data",
     b"multipart/form-data; boundary=",
     b"multipart/form-data; boundary=" + b"a" * 5000,
+    b"multipart/form-data; boundary=part; charset=undefined",
+    b"multipart/form-data; boundary=part; charset*0*=undefined''a; charset*=a",
     b"application/json; charset=undefined",
     b"application/x-www-form-urlencoded",
     b'"\\000\\012\\377"',

@@ -28,16 +28,17 @@ READ_BACK_SAMPLES = [
     SampleRequest("GET", "/committees/$started_committee/minutes.pdf"),
 ]
 
-# Each test runs once a route, so it takes a tenth of the profile's examples.
+# Each test runs once per route, so it takes a tenth of the profile's examples.
 per_route_settings = hypothesis_settings(
     max_examples=hypothesis_settings().max_examples // 10,
-    # `prepare_sample` restores the fixture's data for each example.
+    # `prepare_sample` restores the fixture's data for each example that writes.
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 
 
 def prepare_sample(server, sample):
-    server.restore_data()
+    if sample.method != "GET":
+        server.restore_data()
     return sample.fill_placeholders(server.tenant.placeholder_values)
 
 

@@ -1,17 +1,15 @@
 """These tests use a real server, because `TestClient` buffers each request body."""
 
-import socket
 import tracemalloc
 from contextlib import closing
 from http.client import HTTPConnection
-from threading import Thread
 
 import httpx2
 import pytest
-import uvicorn
 
 from alcada.storage.errors import MEGABYTE
 from tests.support.clients import read_error, read_json
+from tests.support.live_server import serve_app
 from tests.support.sample_files import build_mp4
 from tests.support.uploads import post_media
 
@@ -22,13 +20,8 @@ TIMEOUT_SEC = 60
 
 @pytest.fixture
 def server_address(app):
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", ws="none", log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        thread = Thread(target=server.run, args=[[listener.dup()]])
-        thread.start()
-        yield f"127.0.0.1:{listener.getsockname()[1]}"
-        server.should_exit = True
-        thread.join()
+    with serve_app(app, trusted_proxy="127.0.0.1") as address:
+        yield address
 
 
 @pytest.fixture
