@@ -7,6 +7,8 @@ import { pressControl, server, signInAs } from './support/app';
 let otherSecretary: AxiosInstance;
 
 beforeAll(async () => {
+  // A live server updates the app at any time, so no `act` scope can contain every update.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   otherSecretary = await createApiClient(server, 'multi-role');
 });
 

@@ -189,6 +189,7 @@ test('a denied microphone and conflicting minutes', async ({ page, t, captureScr
 
   await page.getByRole('textbox').fill('Quórum confirmado. O item 1 foi aprovado com limite menor.');
   await page.getByText(t('meeting:unsentMinutes.conflict')).waitFor();
+  await page.getByText(t('errors:version_conflict')).waitFor({ state: 'hidden' });
   await scrollToTop(page.getByText(t('meeting:unsentMinutes.conflict')));
   await captureScreen('meeting-minutes-conflict');
 });
