@@ -16,10 +16,15 @@ export interface FunnelTotals {
 
 /** Returns a column for every stage, in funnel order. Each keeps the order of `leads`. */
 export function groupLeadsByStage(leads: readonly LeadRecord[]): FunnelColumn[] {
-  return STAGES.map((stage) => {
-    const stageLeads = leads.filter((lead) => lead.stage === stage);
-    return { stage, leads: stageLeads, totalAmount: sumRequestedAmounts(stageLeads) };
-  });
+  const leadsByStage = new Map<Stage, LeadRecord[]>(STAGES.map((stage) => [stage, []]));
+  for (const lead of leads) {
+    leadsByStage.get(lead.stage)?.push(lead);
+  }
+  return Array.from(leadsByStage, ([stage, stageLeads]) => ({
+    stage,
+    leads: stageLeads,
+    totalAmount: sumRequestedAmounts(stageLeads),
+  }));
 }
 
 /** The month is that of `now` in the phone's time zone. A won lead still counts after it becomes a client. */
