@@ -64,13 +64,20 @@ export function reassignEntries(
       if (getParentId(entry) !== sourceLeadId) {
         return entry;
       }
-      const parentField = entry.op === 'uploadMedia' ? 'parentId' : 'leadId';
       return {
-        ...mergePayload(entry, { [parentField]: targetLeadId }),
+        ...reassignEntry(entry, targetLeadId, generateId),
         ...INITIAL_DELIVERY_STATE,
         id: generateId(),
       };
     });
+}
+
+function reassignEntry(entry: OutboxEntry, leadId: string, generateId: () => string): OutboxEntry {
+  if (entry.op === 'saveStatement') {
+    // The id and the version belonged to the other lead's statement; version 0 expects none.
+    return { ...mergePayload(entry, { leadId, version: 0 }), recordId: generateId() };
+  }
+  return mergePayload(entry, entry.op === 'uploadMedia' ? { parentId: leadId } : { leadId });
 }
 
 function applyUpdate(creation: OutboxEntry, update: UpdateEntry): OutboxEntry {

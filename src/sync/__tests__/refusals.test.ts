@@ -5,7 +5,7 @@ import {
   buildTaskCreation,
   buildVisitChanges,
 } from '../../../tests/support/changes';
-import { buildLead } from '../../../tests/support/records';
+import { buildLead, buildStatement } from '../../../tests/support/records';
 import { selectLeadsById } from '../../store';
 import { discardEntry, moveEntriesToLead } from '../outboxWrites';
 import { advanceTime, startEngine } from './support';
@@ -57,6 +57,19 @@ test('the work queued under a duplicate lead can move to the existing lead', asy
   await advanceTime();
 
   expect(server.listRequestBodies('POST /tasks')).toMatchObject([{ leadId: lead.id }]);
+});
+
+test('a statement correction moved to another lead is sent as a new statement', async () => {
+  const { store, server, queueChanges } = await startEngine({ records: { leads: [lead] } });
+  const statement = buildStatement({ fiscalYear: 2025, version: 3 });
+  await queueChanges({ op: 'saveStatement', recordId: statement.id, title: '2025', payload: statement });
+
+  await store.dispatch(moveEntriesToLead(statement.leadId, lead.id));
+  await advanceTime();
+
+  expect(server.listRequestBodies(`PUT /leads/${lead.id}/financial-statements/2025`)).toMatchObject([
+    { id: expect.not.stringContaining(statement.id), version: 0 },
+  ]);
 });
 
 test('discarding a refused lead drops its visit and files', async () => {

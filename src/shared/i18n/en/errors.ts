@@ -47,7 +47,7 @@ export const errors = {
   unsupported_audio: 'This file is not an M4A, AAC, WebM or Ogg recording.',
   unsupported_file_type:
     'This type of file is not accepted. Use PDF, an image, Word, Excel, CSV, text, XML, ZIP or P7S.',
-  storage_full: 'The server has no space left for this file. Tell your administrator.',
+  storage_full: 'The server has no space left. Tell your administrator.',
   uploader_required: 'Only the person who attached this document can delete it.',
   document_generated: 'A minutes extract cannot be deleted.',
   document_locked: 'Documents cannot be deleted while the lead is in committee.',

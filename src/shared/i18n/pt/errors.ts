@@ -46,7 +46,7 @@ export const errors: typeof english = {
   unsupported_audio: 'Este arquivo não é uma gravação M4A, AAC, WebM ou Ogg.',
   unsupported_file_type:
     'Este tipo de arquivo não é aceito. Use PDF, imagem, Word, Excel, CSV, texto, XML, ZIP ou P7S.',
-  storage_full: 'O servidor está sem espaço para este arquivo. Avise o administrador.',
+  storage_full: 'O servidor está sem espaço. Avise o administrador.',
   uploader_required: 'Somente quem anexou este documento pode excluí-lo.',
   document_generated: 'Um extrato de ata não pode ser excluído.',
   document_locked: 'Não é possível excluir documentos enquanto o lead está em comitê.',
