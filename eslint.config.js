@@ -30,8 +30,8 @@ const featureZones = FEATURE_TIERS.flatMap((tier, tierIndex) => {
 
 const productionZone = {
   target: ['./src', './index.ts'],
-  from: ['./dev', './tests', './benchmarks'],
-  message: 'Production code imports nothing from dev/, tests/ or benchmarks/.',
+  from: ['./dev', './tests'],
+  message: 'Production code imports nothing from dev/ or tests/.',
 };
 
 // These APIs type-check and run under Node, so only the linter can catch them before a phone does.

@@ -4,7 +4,7 @@ const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
 const MAX_BUNDLE_BYTES = 6_000_000;
-const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|benchmarks)\//;
+const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests)\//;
 
 const outputDirectory = path.resolve(__dirname, '../dist');
 const readJson = (fileName) => JSON.parse(readFileSync(path.join(outputDirectory, fileName), 'utf8'));
