@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { Priority, TaskRecord } from '../../../shared/api';
+import { buildTextSchema } from '../../../shared/lib';
 import type { StackRoutes } from '../../../shared/navigation';
 import { selectEntry, selectTasksById, type AppThunk, type Change, type RootState } from '../../../store';
 import { saveChanges } from '../../../sync';
@@ -29,11 +30,7 @@ export interface TaskFormSnapshot {
 
 export function buildTaskSchema(t: TFunction<'tasks'>): z.ZodType<TaskFormValues, TaskFormValues> {
   return z.object({
-    title: z
-      .string()
-      .overwrite(collapseWhitespace)
-      .min(1, t('form.titleRequired'))
-      .max(MAX_TITLE_LENGTH, t('form.titleTooLong', { maxLength: MAX_TITLE_LENGTH })),
+    title: buildTextSchema(MAX_TITLE_LENGTH).min(1, t('form.titleRequired')).overwrite(collapseWhitespace),
     priority: z.enum(PRIORITIES),
     dueAt: z.date(),
     leadId: z.string().nullable(),

@@ -40,7 +40,6 @@ export const tasks = {
     title: 'Title',
     titlePlaceholder: 'What needs to be done?',
     titleRequired: 'Enter a title for the task.',
-    titleTooLong: 'Use at most {{maxLength}} characters.',
     priority: 'Priority',
     dueAt: 'Due',
     shortcutsLabel: 'Quick dates',

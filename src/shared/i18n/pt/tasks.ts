@@ -45,7 +45,6 @@ export const tasks: typeof english = {
     title: 'Título',
     titlePlaceholder: 'O que precisa ser feito?',
     titleRequired: 'Informe o título da tarefa.',
-    titleTooLong: 'Use no máximo {{maxLength}} caracteres.',
     priority: 'Prioridade',
     dueAt: 'Prazo',
     shortcutsLabel: 'Atalhos de data',

@@ -1,0 +1,54 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { buildTask } from '../../../../tests/support/records';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+
+const tasks = [
+  buildTask({ title: 'Monday task', dueAt: '2027-01-11T10:00' }),
+  buildTask({ title: 'Afternoon task', dueAt: '2027-01-08T14:30' }),
+  buildTask({ title: 'Late task', dueAt: '2027-01-05T16:00' }),
+  buildTask({ title: 'Finished earlier', done: true, doneAt: '2027-01-06T11:00' }),
+  buildTask({ title: 'Finished last', done: true, doneAt: '2027-01-08T08:00' }),
+];
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+function listHeadings(): string[] {
+  return screen.getAllByRole('heading').map((heading) => heading.props.children);
+}
+
+function openTab(name: string): Promise<void> {
+  return fireEventAsync.press(screen.getByRole('tab', { name }));
+}
+
+it('groups the open tasks by day', async () => {
+  await renderScreen('AllTasks', undefined, { records: { tasks } });
+
+  expect(listHeadings()).toEqual(['All tasks', 'Overdue', 'Today', 'Monday, 11 January']);
+});
+
+it('says when each completed task was done', async () => {
+  await renderScreen('AllTasks', undefined, { records: { tasks } });
+
+  await openTab('Completed');
+
+  expect(screen.getByRole('button', { name: /Finished last/ })).toHaveTextContent(/Done · Today 08:00/);
+  expect(screen.getByRole('button', { name: /Finished earlier/ })).toHaveTextContent(/Done · 6 Jan 11:00/);
+});
+
+it('returns a reopened task to the upcoming list', async () => {
+  await renderScreen('AllTasks', undefined, { records: { tasks } });
+  await openTab('Completed');
+
+  await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Finished last' }));
+  await screen.findByText('Task reopened');
+  await openTab('Upcoming');
+
+  expect(screen.getByRole('checkbox', { name: 'Finished last' })).not.toBeChecked();
+});
+
+it('explains an empty list', async () => {
+  await renderScreen('AllTasks', undefined);
+
+  expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+});

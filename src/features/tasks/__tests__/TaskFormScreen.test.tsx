@@ -1,0 +1,133 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { buildLead, buildTask } from '../../../../tests/support/records';
+import { renderScreen } from '../../../../tests/support/renderScreen';
+import { selectTasksById, type AppStore } from '../../../store';
+
+const DENIED_MESSAGE = 'Notifications are off for Alçada, so this phone will not remind you.';
+const task = buildTask({ title: 'Call back', dueAt: '2027-01-08T17:30:00Z' });
+
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+function listTasks(store: AppStore) {
+  return [...selectTasksById(store.getState()).values()];
+}
+
+function typeTitle(title: string): Promise<void> {
+  return fireEventAsync.changeText(screen.getByLabelText('Title'), title);
+}
+
+function pressControl(role: 'button' | 'radio', name: string): Promise<void> {
+  return fireEventAsync.press(screen.getByRole(role, { name }));
+}
+
+function enableReminder(): Promise<void> {
+  return fireEventAsync(screen.getByRole('switch', { name: 'Remind me' }), 'valueChange', true);
+}
+
+async function saveTask(): Promise<void> {
+  await pressControl('button', 'Save task');
+  await screen.findByText(/^Task saved/);
+}
+
+it('saves a new task for a lead while offline', async () => {
+  const lead = buildLead();
+  const { store } = await renderScreen(
+    'TaskForm',
+    { leadId: lead.id },
+    { records: { leads: [lead] }, isOffline: true },
+  );
+  await typeTitle('Visit the plant');
+  await pressControl('radio', 'High');
+  await pressControl('radio', 'Tomorrow');
+
+  await saveTask();
+
+  expect(listTasks(store)).toMatchObject([
+    { title: 'Visit the plant', priority: 'high', dueAt: '2027-01-09T13:00:00.000Z', leadId: lead.id },
+  ]);
+});
+
+it('asks for a title', async () => {
+  await renderScreen('TaskForm', {});
+
+  await pressControl('button', 'Save task');
+
+  expect(await screen.findByText('Enter a title for the task.')).toBeOnTheScreen();
+});
+
+it('keeps the form when the phone cannot store the task', async () => {
+  const { services } = await renderScreen('TaskForm', {});
+  await typeTitle('Visit the plant');
+  services.keyValueStore.failsWrites = true;
+
+  await pressControl('button', 'Save task');
+
+  expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('Visit the plant');
+});
+
+it('saves the typed text as a new task when the task is deleted elsewhere', async () => {
+  const { store, receiveChanges } = await renderScreen(
+    'TaskForm',
+    { taskId: task.id },
+    { records: { tasks: [task] } },
+  );
+  await typeTitle('Call back about the rate');
+  await receiveChanges({ deletions: [{ collection: 'tasks', id: task.id }] });
+
+  await saveTask();
+
+  expect(listTasks(store)).toMatchObject([{ title: 'Call back about the rate' }]);
+});
+
+it('says that a task deleted earlier is no longer available', async () => {
+  await renderScreen('TaskForm', { taskId: task.id });
+
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+});
+
+it('deletes the task and leaves', async () => {
+  const { store, navigation } = await renderScreen(
+    'TaskForm',
+    { taskId: task.id },
+    { records: { tasks: [task] } },
+  );
+
+  await pressControl('button', 'Delete task');
+
+  await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Today'));
+  expect(listTasks(store)).toEqual([]);
+});
+
+describe('the reminder', () => {
+  it('is scheduled once the user allows notifications', async () => {
+    const { services } = await renderScreen('TaskForm', { title: 'Call back' });
+    services.reminderScheduler.permission = 'undetermined';
+
+    await enableReminder();
+    await saveTask();
+
+    expect(services.reminderScheduler.scheduledReminders).toMatchObject([{ title: 'Call back' }]);
+  });
+
+  it('comes with a warning when notifications are denied', async () => {
+    const { services } = await renderScreen('TaskForm', {});
+    services.reminderScheduler.permission = 'denied';
+
+    await enableReminder();
+
+    expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('loses its warning after notifications are allowed in the system settings', async () => {
+    const { services } = await renderScreen('TaskForm', {});
+    services.reminderScheduler.permission = 'denied';
+    await enableReminder();
+
+    services.reminderScheduler.permission = 'granted';
+    await act(async () => services.system.setForeground(true));
+
+    expect(screen.queryByText(DENIED_MESSAGE)).toBeNull();
+  });
+});
