@@ -11,7 +11,11 @@ async function fillFields(valuesByLabel: Record<string, string>): Promise<void> 
 async function createLead(): Promise<void> {
   await pressControl('tab', 'Funnel');
   await pressControl('button', 'New lead');
-  await fillFields({ 'Company name': 'Moinho Boa Safra', 'CNPJ or CPF': generateCnpj(), 'Requested amount': '750000' });
+  await fillFields({
+    'Company name': 'Moinho Boa Safra',
+    'CNPJ or CPF': generateCnpj(),
+    'Requested amount': '750000',
+  });
   await pressControl('radio', 'CCB');
   await pressControl('button', 'Save lead');
 }

@@ -1,4 +1,5 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { listTaskTitles } from '../support/listRows';
 import { createApiClient } from '../support/server/apiClient';
 import { pressControl, server, signInAs } from './support/app';
 
@@ -22,6 +23,5 @@ test('a high-priority task due at 09:00 comes before a low-priority task due at 
   await addTask('Visit the plant', 'High', 9);
 
   await waitFor(async () => expect((await api.get('/tasks')).data.items).toHaveLength(2));
-  const taskTitles = screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
-  expect(taskTitles).toEqual(['Visit the plant', 'Plan next week']);
+  expect(listTaskTitles()).toEqual(['Visit the plant', 'Plan next week']);
 });

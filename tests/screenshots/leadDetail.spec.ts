@@ -4,7 +4,8 @@ import { signInToPreview } from '../e2e/support/sessions';
 import { test } from './support/fixtures';
 import { editSyncPages } from './support/syncPages';
 
-const LONG_NAME = 'Companhia Brasileira de Distribuição de Máquinas e Implementos Agrícolas do Centro-Sul S.A.';
+const LONG_NAME =
+  'Companhia Brasileira de Distribuição de Máquinas e Implementos Agrícolas do Centro-Sul S.A.';
 
 async function openSearch(page: Page, t: TFunction, username: string): Promise<void> {
   await signInToPreview(page, username);
@@ -68,17 +69,32 @@ test('closed leads, read by a committee member', async ({ page, t, captureScreen
   await captureScreen('lead-committee-history');
 });
 
-test('a lead with long values, a refused change and no connection', async ({ page, context, t, captureScreen }) => {
-  const overrides = { companyName: LONG_NAME, requestedAmount: 1_000_000_000_00, notes: `${LONG_NAME} `.repeat(3) };
+test('a lead with long values, a refused change and no connection', async ({
+  page,
+  context,
+  t,
+  captureScreen,
+}) => {
+  const overrides = {
+    companyName: LONG_NAME,
+    requestedAmount: 1_000_000_000_00,
+    notes: `${LONG_NAME} `.repeat(3),
+  };
   await editSyncPages(page, ({ leads }) => ({
-    leads: leads.map((lead) => (lead.companyName === 'Embalagens Rio Claro' ? { ...lead, ...overrides } : lead)),
+    leads: leads.map((lead) =>
+      lead.companyName === 'Embalagens Rio Claro' ? { ...lead, ...overrides } : lead,
+    ),
   }));
-  await page.route('**/leads/*', (route) => route.fulfill({ status: 403, json: { code: 'owner_required', message: '' } }));
+  await page.route('**/leads/*', (route) =>
+    route.fulfill({ status: 403, json: { code: 'owner_required', message: '' } }),
+  );
   await openSearch(page, t, 'agent');
   await openLead(page, t, LONG_NAME);
   await page.getByRole('button', { name: t('leads:stages.prospect') }).click();
   await page.getByRole('button', { name: t('leads:stages.qualified') }).click();
   await page.getByText(t('leadDetail:syncFailure.review')).waitFor();
+  // The toast that reports the refusal quotes the name, and covers the header until it leaves.
+  await page.getByText(`“${LONG_NAME}”`).waitFor({ state: 'hidden' });
   await context.setOffline(true);
   await captureScreen('lead-sync-failure');
 

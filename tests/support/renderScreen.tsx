@@ -1,3 +1,4 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 import { DeviceProviders } from '../../src/app/DeviceProviders';
@@ -7,6 +8,9 @@ import type { StackRoutes } from '../../src/shared/navigation';
 import { syncRecords } from '../../src/sync';
 import { createSignedInStore, type StoreOptions } from './createSignedInStore';
 import type { RecordLists } from './FakeServer';
+
+// The tab navigator sets state from a 32 ms timer after it mounts, which must fire inside `act`.
+const TAB_MOUNT_DURATION_MS = 60;
 
 interface ScreenOptions extends StoreOptions {
   isOffline?: boolean;
@@ -32,6 +36,7 @@ export async function renderScreen<Name extends keyof StackRoutes>(
     </DeviceProviders>,
   );
   await act(async () => services.networkMonitor.setOnline(!isOffline));
+  await act(() => waitForTimeout(TAB_MOUNT_DURATION_MS));
 
   /** Delivers changes that someone else made. */
   async function receiveChanges(recordLists: RecordLists): Promise<void> {

@@ -44,19 +44,20 @@ describe('the Committee tab', () => {
     expect(screen.getByLabelText('Financial statements: Missing')).toBeOnTheScreen();
   });
 
-  it('shows an earlier decision in the history', async () => {
-    const rejectedItem = {
-      ...item,
+  it('shows the current item above the earlier decisions', async () => {
+    const rejectedItem = buildAgendaItem(buildCommittee(), lead, {
+      createdAt: '2026-11-02T12:00:00Z',
       status: 'decided',
       decision: 'rejected',
-      reason: 'High leverage.',
-    } as const;
-    await renderLead(lead, { records: { committees: [committee], agendaItems: [rejectedItem] } });
+      reason: 'High leverage',
+    });
+    const expectedTexts = ['Meeting of 22 Jan 2027', 'Earlier meetings', 'High leverage'];
+    await renderLead(lockedLead, { records: { committees: [committee], agendaItems: [rejectedItem, item] } });
 
     await openTab();
 
-    expect(screen.getByText('Committee history')).toBeOnTheScreen();
-    expect(screen.getByText('High leverage.')).toBeOnTheScreen();
+    const texts = screen.getAllByText(new RegExp(expectedTexts.join('|')));
+    expect(texts.map((text) => text.props.children)).toEqual(expectedTexts);
   });
 
   it('opens the agenda item', async () => {

@@ -22,7 +22,7 @@ function pressControl(role: 'button' | 'radio', name: string): Promise<void> {
 }
 
 function enableReminder(): Promise<void> {
-  return fireEventAsync(screen.getByRole('switch', { name: 'Remind me' }), 'valueChange', true);
+  return fireEventAsync(screen.getByLabelText('Remind me'), 'valueChange', true);
 }
 
 async function saveTask(): Promise<void> {

@@ -30,10 +30,11 @@ export function TaskCheckbox({ label, onPress, tone, isChecked, isDisabled }: Ta
   );
 }
 
-const createStyles = ({ radius, sizes, tones }: Theme) =>
+const createStyles = ({ radius, sizes, spacing, tones }: Theme) =>
   StyleSheet.create({
+    // Aligns the ring and the title with those of rows that start with a small icon circle.
     touchTarget: {
-      width: sizes.touchTarget,
+      width: sizes.touchTarget + spacing.xs,
       height: sizes.control,
       alignItems: 'center',
       justifyContent: 'center',

@@ -17,10 +17,16 @@ import { TaskSubtitle } from './TaskSubtitle';
 interface TaskRowProps {
   task: TaskRecord;
   showsLead?: boolean;
+  /** For a list whose sections name the day. An overdue task still shows its own. */
+  hidesDay?: boolean;
 }
 
 /** Requires a `TaskMenuProvider`. */
-export const TaskRow = memo(function TaskRow({ task, showsLead = false }: TaskRowProps): ReactNode {
+export const TaskRow = memo(function TaskRow({
+  task,
+  showsLead = false,
+  hidesDay = false,
+}: TaskRowProps): ReactNode {
   const { t } = useTranslation('tasks');
   const { motion, spacing } = useTheme();
   const { haptics } = useDeviceServices();
@@ -58,7 +64,7 @@ export const TaskRow = memo(function TaskRow({ task, showsLead = false }: TaskRo
       <ListItem
         title={task.title}
         titleTone={task.done ? 'muted' : 'default'}
-        subtitle={<TaskSubtitle task={task} leadName={lead?.companyName} />}
+        subtitle={<TaskSubtitle task={task} hidesDay={hidesDay} leadName={lead?.companyName} />}
         leadingControl={
           <TaskCheckbox
             label={task.title}

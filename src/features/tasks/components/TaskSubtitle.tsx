@@ -5,16 +5,20 @@ import { formatRelativeDateTime, formatTime, useNow } from '../../../shared/lib'
 import { AppText, Icon } from '../../../shared/ui';
 import { isOverdue, isToday } from '../model/dueDates';
 
-interface TaskSubtitleProps {
+interface TaskTimeProps {
   task: TaskRecord;
+  hidesDay: boolean;
+}
+
+interface TaskSubtitleProps extends TaskTimeProps {
   leadName: string | undefined;
 }
 
 /** Renders inline spans, so its parent must be a text. */
-export function TaskSubtitle({ task, leadName }: TaskSubtitleProps): ReactNode {
+export function TaskSubtitle({ task, hidesDay, leadName }: TaskSubtitleProps): ReactNode {
   return (
     <>
-      <TaskTime task={task} />
+      <TaskTime task={task} hidesDay={hidesDay} />
       {task.reminder && !task.done && (
         <>
           {' '}
@@ -26,12 +30,13 @@ export function TaskSubtitle({ task, leadName }: TaskSubtitleProps): ReactNode {
   );
 }
 
-function TaskTime({ task }: { task: TaskRecord }): ReactNode {
+function TaskTime({ task, hidesDay }: TaskTimeProps): ReactNode {
   const { t } = useTranslation('tasks');
   const now = useNow();
+  const formatTimestamp = hidesDay ? formatTime : formatRelativeDateTime;
 
   if (task.doneAt) {
-    return t('completedAt', { doneAt: formatRelativeDateTime(task.doneAt, now) });
+    return t('completedAt', { doneAt: formatTimestamp(task.doneAt, now) });
   }
   if (isOverdue(task.dueAt, now)) {
     return (
@@ -40,5 +45,5 @@ function TaskTime({ task }: { task: TaskRecord }): ReactNode {
       </AppText>
     );
   }
-  return isToday(task.dueAt, now) ? formatTime(task.dueAt) : formatRelativeDateTime(task.dueAt, now);
+  return isToday(task.dueAt, now) ? formatTime(task.dueAt) : formatTimestamp(task.dueAt, now);
 }

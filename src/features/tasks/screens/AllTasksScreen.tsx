@@ -42,7 +42,7 @@ export function AllTasksScreen({ navigation }: ScreenProps<'AllTasks'>): ReactNo
         <GroupedList
           sections={sections}
           getItemKey={(task) => task.id}
-          renderItem={(task) => <TaskRow task={task} showsLead />}
+          renderItem={(task) => <TaskRow task={task} showsLead hidesDay />}
           onRefresh={forceSync}
           header={
             <SegmentedControl<TaskListTab>

@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { listTaskTitles } from '../../../../tests/support/listRows';
 import { ADMIN, buildLead, buildTask } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import type { TaskRecord } from '../../../shared/api';
@@ -18,10 +19,6 @@ afterEach(() => jest.useRealTimers());
 
 function renderToday(tasks: TaskRecord[]) {
   return renderScreen('Tabs', { screen: 'Today' }, { records: { leads: [lead], tasks }, isOffline: true });
-}
-
-function listTaskTitles(): string[] {
-  return screen.queryAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
 }
 
 async function pressButton(name: string | RegExp): Promise<void> {

@@ -58,7 +58,7 @@ export const leadDetail = {
       contract: 'Contracts',
     },
   },
-  committee: { meeting: 'Meeting of {{date}}', openItem: 'Open dossier', history: 'Committee history' },
+  committee: { meeting: 'Meeting of {{date}}', openItem: 'Open dossier', history: 'Earlier meetings' },
   send: {
     action: 'Send to committee',
     offline: 'Connect to send this lead to committee.',

@@ -61,7 +61,7 @@ export const leadDetail: typeof english = {
       contract: 'Contratos',
     },
   },
-  committee: { meeting: 'Reunião de {{date}}', openItem: 'Abrir dossiê', history: 'Histórico no comitê' },
+  committee: { meeting: 'Reunião de {{date}}', openItem: 'Abrir dossiê', history: 'Reuniões anteriores' },
   send: {
     action: 'Enviar ao comitê',
     offline: 'Conecte-se para enviar ao comitê.',

@@ -3,23 +3,21 @@ import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store';
 import { LeadStatements } from '../../../scoring';
-import { selectItemsLatestFirst, selectOpenItem } from '../../model/agendaItems';
+import { selectItemsLatestFirst } from '../../model/agendaItems';
 import { AgendaItemCard } from './AgendaItemCard';
 import { DossierChecklist } from './DossierChecklist';
 
 export function CommitteeTab({ leadId }: { leadId: string }): ReactNode {
   const { t } = useTranslation('leadDetail');
-  const items = useAppSelector((state) => selectItemsLatestFirst(state, leadId));
-  const openItem = useAppSelector((state) => selectOpenItem(state, leadId));
-  const pastItems = items.filter((item) => item !== openItem);
+  const [latestItem, ...earlierItems] = useAppSelector((state) => selectItemsLatestFirst(state, leadId));
 
   return (
     <>
-      {openItem && <AgendaItemCard item={openItem} />}
+      {latestItem && <AgendaItemCard item={latestItem} />}
       <DossierChecklist leadId={leadId} />
       <LeadStatements leadId={leadId} />
-      {pastItems.length > 0 && <SectionTitle title={t('committee.history')} />}
-      {pastItems.map((item) => (
+      {earlierItems.length > 0 && <SectionTitle title={t('committee.history')} />}
+      {earlierItems.map((item) => (
         <AgendaItemCard key={item.id} item={item} />
       ))}
     </>

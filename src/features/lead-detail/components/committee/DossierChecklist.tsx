@@ -46,7 +46,11 @@ function ChecklistRow({ part, count }: { part: DossierPart; count: number }): Re
 
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.row}>
-      <Icon name={isPresent ? 'check-circle' : 'circle'} size={18} tone={isPresent ? 'positive' : 'muted'} />
+      <Icon
+        name={isPresent ? 'check-circle' : 'minus-circle'}
+        size={18}
+        tone={isPresent ? 'positive' : 'muted'}
+      />
       <AppText style={styles.label}>{label}</AppText>
       <AppText variant="secondaryStrong" tone={isPresent ? 'muted' : 'warning'} isTabular>
         {value}

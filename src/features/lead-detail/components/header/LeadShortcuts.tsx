@@ -17,6 +17,9 @@ import { selectCurrentUser, useAppSelector } from '../../../../store';
 import { canEditLeads, formatPhoneNumber } from '../../../leads';
 import { selectCanManageTasks } from '../../../tasks';
 
+// The largest scale at which each word of a label fits a quarter of a 320-point screen.
+const MAX_LABEL_FONT_SCALE = 1.3;
+
 export function LeadShortcuts({ lead }: { lead: LeadRecord }): ReactNode {
   const { t } = useTranslation('leadDetail');
   const { navigate } = useStackNavigation();
@@ -71,7 +74,7 @@ function Shortcut({ icon, label, onPress }: LabeledAction & { icon: IconName }):
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.shortcut}>
       <IconCircle icon={icon} />
-      <AppText variant="badge" isCentered>
+      <AppText variant="badge" isCentered maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
         {label}
       </AppText>
     </Touchable>
@@ -80,7 +83,6 @@ function Shortcut({ icon, label, onPress }: LabeledAction & { icon: IconName }):
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
-    // The negative margin fits four Portuguese labels on one line of a 320-point screen.
-    row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.md },
-    shortcut: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: spacing.xs },
+    row: { flexDirection: 'row', gap: spacing.sm },
+    shortcut: { flex: 1, alignItems: 'center', gap: spacing.xs },
   });

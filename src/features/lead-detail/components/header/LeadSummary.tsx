@@ -33,24 +33,31 @@ export function LeadSummary({ lead }: { lead: LeadRecord }): ReactNode {
           </View>
         </View>
       </View>
-      <View style={styles.row}>
-        <View style={styles.texts}>
-          <AppText variant="secondary" tone="muted">
-            {t('header.requested', { product: t(`leads:products.${lead.product}`) })}
-          </AppText>
-          <FittedText>{formatAmount(lead.requestedAmount)}</FittedText>
-        </View>
+      <View style={styles.stageRow}>
+        <AppText variant="secondary" tone="muted" style={styles.texts}>
+          {t('header.requested', { product: t(`leads:products.${lead.product}`) })}
+        </AppText>
         {canEdit ? <StageButton lead={lead} /> : <StageBadge stage={lead.stage} />}
       </View>
+      <FittedText>{formatAmount(lead.requestedAmount)}</FittedText>
       <StageProgress stage={lead.stage} />
       <LeadShortcuts lead={lead} />
     </Card>
   );
 }
 
-const createStyles = ({ spacing }: Theme) =>
+const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     texts: { flex: 1 },
+    // The stage's touch target extends into the gaps around the row.
+    stageRow: {
+      zIndex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      minHeight: sizes.touchTarget,
+      marginTop: -spacing.md,
+      marginBottom: -(spacing.md + spacing.sm),
+    },
     documentRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   });
