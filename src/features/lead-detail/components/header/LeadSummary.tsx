@@ -34,7 +34,7 @@ export function LeadSummary({ lead }: { lead: LeadRecord }): ReactNode {
         </View>
       </View>
       <View style={styles.stageRow}>
-        <AppText variant="secondary" tone="muted" style={styles.texts}>
+        <AppText variant="secondary" tone="muted" style={styles.amountLabel}>
           {t('header.requested', { product: t(`leads:products.${lead.product}`) })}
         </AppText>
         {canEdit ? <StageButton lead={lead} /> : <StageBadge stage={lead.stage} />}
@@ -59,5 +59,6 @@ const createStyles = ({ sizes, spacing }: Theme) =>
       marginTop: -spacing.md,
       marginBottom: -(spacing.md + spacing.sm),
     },
+    amountLabel: { flex: 1, paddingVertical: spacing.sm },
     documentRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   });
