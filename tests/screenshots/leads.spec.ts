@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import type { SyncPage } from '../../src/shared/api';
 import { signInToPreview } from '../e2e/support/sessions';
 import { test } from './support/fixtures';
+import { editSyncPages } from './support/syncPages';
 
 const PROSPECT_NAME = 'Laticínios Vale Verde Ltda';
 const LONG_NAME =
@@ -26,14 +26,9 @@ async function stubLargestLead(page: Page): Promise<void> {
     requestedAmount: 1_000_000_000_00,
     updatedAt: new Date().toISOString(),
   };
-  await page.route('**/sync*', async (route) => {
-    const response = await route.fetch();
-    const syncPage: SyncPage = await response.json();
-    const leads = syncPage.leads.map((lead) =>
-      lead.companyName === PROSPECT_NAME ? { ...lead, ...overrides } : lead,
-    );
-    await route.fulfill({ response, json: { ...syncPage, leads } });
-  });
+  await editSyncPages(page, ({ leads }) => ({
+    leads: leads.map((lead) => (lead.companyName === PROSPECT_NAME ? { ...lead, ...overrides } : lead)),
+  }));
 }
 
 async function openEditForm(page: Page, t: TFunction, companyName: string): Promise<void> {
