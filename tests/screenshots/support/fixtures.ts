@@ -63,6 +63,7 @@ async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
         path: `${pathPrefix}-${colorScheme}-${viewport.width}.png`,
         fullPage: true,
         animations: 'disabled',
+        style: '.__expo_fast_refresh { display: none !important }',
       });
     }
     expect.soft(await findSeriousViolations(page), `${pathPrefix}-${colorScheme}`).toEqual([]);
