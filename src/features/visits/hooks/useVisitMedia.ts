@@ -66,7 +66,7 @@ export function useVisitMedia({ control, getValues }: UseFormReturn<VisitDraft>)
     isImporting: pickerField.value,
     errorMessage,
     onCapture: addMedia,
-    onOpenLibrary: () => addSelection(pickSelection()),
+    onOpenLibrary: () => void addSelection(pickSelection()),
     onRemove: removeMedia,
   };
 }
