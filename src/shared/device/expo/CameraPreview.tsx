@@ -1,4 +1,5 @@
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useImperativeHandle, useRef, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import type { CameraPreviewProps } from '../contracts/media';
@@ -17,6 +18,8 @@ export function CameraPreview({
   onError,
 }: CameraPreviewProps): ReactNode {
   const cameraRef = useRef<CameraView>(null);
+  // A 30 s auto-lock would otherwise end a 60 s video halfway.
+  useKeepAwake();
 
   useImperativeHandle(
     ref,

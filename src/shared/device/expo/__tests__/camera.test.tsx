@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import type { CameraViewProps } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { createRef, useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import type { CameraHandle, CameraPreviewProps } from '../../contracts/media';
@@ -10,6 +11,7 @@ jest.mock('expo-camera', () => ({
   Camera: { requestCameraPermissionsAsync: jest.fn(), requestMicrophonePermissionsAsync: jest.fn() },
   CameraView: MockCameraView,
 }));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.useFakeTimers();
 
 const { Camera } = jest.requireMock('expo-camera');
@@ -128,4 +130,12 @@ test('reports a camera that fails to start', () => {
   fireEvent(screen.getByTestId('camera'), 'mountError');
 
   expect(onError).toHaveBeenCalled();
+});
+
+test('keeps the screen awake', () => {
+  jest.mocked(useKeepAwake).mockClear();
+
+  renderCamera('video');
+
+  expect(useKeepAwake).toHaveBeenCalled();
 });
