@@ -1,4 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import type { VisitRecord } from '../../src/shared/api';
 import { BYTES_PER_MEGABYTE, createPickedDocument } from '../support/capturedFiles';
 import { fillField } from '../support/interactions';
@@ -14,10 +14,12 @@ async function signInAndOpenLead() {
   return services;
 }
 
-async function fetchVisit(purpose: string): Promise<VisitRecord | undefined> {
-  const client = await createApiClient(server, 'member');
-  const response = await client.get<{ items: VisitRecord[] }>('/visits');
-  return response.data.items.find((visit) => visit.purpose === purpose);
+async function expectStoredVisit(expectedFields: Partial<VisitRecord>): Promise<void> {
+  await waitFor(async () => {
+    const client = await createApiClient(server, 'member');
+    const response = await client.get<{ items: VisitRecord[] }>('/visits');
+    expect(response.data.items).toContainEqual(expect.objectContaining(expectedFields));
+  });
 }
 
 test('a visit with 2 photos saved in airplane mode is local, and synced within 30 s of reconnecting', async () => {
@@ -38,7 +40,7 @@ test('a visit with 2 photos saved in airplane mode is local, and synced within 3
   await act(async () => services.networkMonitor.setOnline(true));
 
   expect(await visitRow.findByText('Synced', {}, { timeout: 30_000 })).toBeOnTheScreen();
-  expect(await fetchVisit('Stock count')).toMatchObject({ syncState: 'synced', mediaIds: [expect.any(String), expect.any(String)] });
+  await expectStoredVisit({ purpose: 'Stock count', syncState: 'synced', mediaIds: [expect.any(String), expect.any(String)] });
 });
 
 test('with location denied, a visit saves with an empty location', async () => {
@@ -52,7 +54,7 @@ test('with location denied, a visit saves with an empty location', async () => {
 
   expect(await screen.findByText('Synced')).toBeOnTheScreen();
   expect(screen.getByText('No location')).toBeOnTheScreen();
-  expect(await fetchVisit('Guarantor meeting')).toMatchObject({ lat: null, lng: null });
+  await expectStoredVisit({ purpose: 'Guarantor meeting', lat: null, lng: null });
 });
 
 test('a 30 MB PDF is rejected with a size message, and the form is kept', async () => {

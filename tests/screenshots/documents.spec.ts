@@ -38,8 +38,8 @@ test('an upload that the server refuses', async ({ page, t, captureScreen }) => 
   const heldUpload = new Promise<Route>((resolve) => void page.route('**/documents', resolve));
   await getButton(page, t('leadDetail:actions.attach')).click();
   await chooseFiles(page, t('media:sources.files'), [buildPdf(2)]);
-  await page.getByRole('radio', { name: t('documents:categories.contract') }).click();
   await getButton(page, /contrato_social/).waitFor();
+  await page.getByRole('radio', { name: t('documents:categories.contract') }).click();
   await getButton(page, t('documents:form.submit')).click();
   const uploadRoute = await heldUpload;
   await captureScreen('document-uploading');

@@ -109,6 +109,9 @@ test('a synced visit', async ({ page, context, t, captureScreen }) => {
   await page.getByRole('img', { name: /^(Photo|Foto) 1 / }).waitFor();
   await captureScreen('viewer-photo');
 
+  await page.mouse.dblclick(120, 400);
+  await captureScreen('viewer-zoomed');
+
   await getButton(page, t('close')).click();
   await getButton(page, t('visits:correction.open')).click();
   await captureScreen('visit-correction');

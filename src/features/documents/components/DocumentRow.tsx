@@ -1,8 +1,10 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { translateErrorBody, type DocumentRecord } from '../../../shared/api';
 import { formatDate } from '../../../shared/lib';
 import { useStackNavigation } from '../../../shared/navigation';
+import { useThemedStyles, type Theme } from '../../../shared/theme';
 import { ActionSheet, Badge, IconButton, ListItem, Notice, type SheetAction } from '../../../shared/ui';
 import {
   selectUploadEntry,
@@ -29,6 +31,7 @@ export const DocumentRow = memo(function DocumentRow({
 }: DocumentRowProps): ReactNode {
   const { id, title, fileName, mimeType } = document;
   const { t } = useTranslation('documents');
+  const styles = useThemedStyles(createStyles);
   const source = useFileSource(id, `/documents/${id}/content`);
   const { openFile, shareFile, isOpening } = useOpenFile({ source, fileName, mimeType });
   const deleteAction = useDeleteAction(document);
@@ -64,7 +67,9 @@ export const DocumentRow = memo(function DocumentRow({
           />
         }
       >
-        {isAddedAfterFreeze && <Badge tone="warning" icon="clock" label={t('list.addedAfterFreeze')} />}
+        {(isAddedAfterFreeze || uploadEntry) && (<View style={styles.badges}>
+{isAddedAfterFreeze && <Badge tone="warning" icon="clock" label={t('list.addedAfterFreeze')} />}
+<SyncStateBadge recordId={id} hidesSynced /></View>)}
         {uploadEntry && <UploadStatus entry={uploadEntry} />}
       </ListItem>
       <ActionSheet
@@ -87,7 +92,6 @@ function UploadStatus({ entry }: { entry: FileEntry }): ReactNode {
   const navigation = useStackNavigation();
   return (
     <>
-      <SyncStateBadge recordId={entry.recordId} />
       <UploadProgressBar recordId={entry.recordId} label={t('upload.progress', { title: entry.title })} />
       {entry.status !== 'pending' && entry.lastError && (
         <Notice
@@ -102,3 +106,9 @@ function UploadStatus({ entry }: { entry: FileEntry }): ReactNode {
     </>
   );
 }
+
+const createStyles = ({ sizes, spacing }: Theme) =>
+  StyleSheet.create({
+    // Aligned with the title, which follows the icon and its gap.
+    badges: { gap: spacing.xs, marginTop: -spacing.sm, paddingLeft: sizes.touchTarget + spacing.md },
+  });

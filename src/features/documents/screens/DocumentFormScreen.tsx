@@ -56,8 +56,9 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
     }
   });
 
-  const footer =
-    uploadPhase === 'sending' ? (
+  // The form must not reappear while the screen closes after the upload.
+  const showsUpload = uploadPhase === 'sending' || uploadPhase === 'stored';
+  const footer = showsUpload ? (
       <ActionFooter hint={t('upload.leaveHint')}>
         <Button variant="outline" label={t('upload.leave')} onPress={returnToLead} />
       </ActionFooter>
@@ -80,7 +81,7 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
     >
       <FormBody>
         {entry?.lastError && <Notice tone="negative" message={translateErrorBody(entry.lastError)} />}
-        {entry && uploadPhase === 'sending' ? <UploadCard entry={entry} /> : <DocumentFields form={form} />}
+        {showsUpload ? entry && <UploadCard entry={entry} /> : <DocumentFields form={form} />}
       </FormBody>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../../../tests/support/interactions';
 import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
@@ -26,7 +26,7 @@ async function renderWithStore(element: ReactElement, { isRecordingAudio = false
   return services;
 }
 
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 describe('camera', () => {
   async function renderCamera(options?: { isRecordingAudio: boolean }) {
@@ -51,7 +51,6 @@ describe('camera', () => {
 
   test('counts down from 60 s during a recording', async () => {
     await renderCamera();
-    jest.useFakeTimers();
     await startRecording();
 
     await act(async () => jest.advanceTimersByTime(15_000));
@@ -146,7 +145,7 @@ describe('viewer', () => {
 
     await act(async () => fireGestureHandler(getByGestureTestId('double-tap')));
 
-    expect(screen.getByTestId('media-pager')).toHaveProp('scrollEnabled', false);
+    await waitFor(() => expect(screen.getByTestId('media-pager')).toHaveProp('scrollEnabled', false));
   });
 
   test('mounts no player during a meeting recording', async () => {

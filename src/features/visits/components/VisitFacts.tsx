@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { VisitRecord } from '../../../shared/api';
-import { formatLongDate, formatTime } from '../../../shared/lib';
+import { formatDate, formatTime } from '../../../shared/lib';
 import { AppText, Avatar, ListGroup, ListItem } from '../../../shared/ui';
 import { selectUsersById, useAppSelector } from '../../../store';
 import { formatLocation } from '../model/coordinates';
@@ -19,7 +19,7 @@ export function VisitFacts({ visit }: { visit: VisitRecord }): ReactNode {
       <ListItem
         leading={<Avatar name={authorName} />}
         title={authorName}
-        subtitle={`${formatLongDate(visit.visitedAt)} · ${formatTime(visit.visitedAt)}`}
+        subtitle={`${formatDate(visit.visitedAt)} · ${formatTime(visit.visitedAt)}`}
       />
       <ListItem
         icon="map-pin"

@@ -43,7 +43,7 @@ export const media: typeof english = {
     message: 'Os vídeos ficam indisponíveis até o fim da gravação da reunião.',
   },
   loadFailures: {
-    offline: 'Este arquivo não está no celular. Conecte-se para abri-lo.',
+    offline: 'Este arquivo não está no celular. É preciso ter conexão para abrir.',
     failed: 'Não foi possível abrir o arquivo. Verifique a conexão e tente novamente.',
   },
 };

@@ -48,7 +48,7 @@ export const visits: typeof english = {
     locatingHint: 'Você pode salvar sem esperar',
     emptyHint: 'Digite o endereço abaixo',
     failures: {
-      denied: 'O acesso à localização está desativado. Você ainda pode salvar a visita.',
+      denied: 'Sem acesso à localização. Você ainda pode salvar a visita.',
       disabled: 'A localização do celular está desligada. Você ainda pode salvar a visita.',
       unavailable: 'Sua posição não foi encontrada. Você ainda pode salvar a visita.',
     },

@@ -24,6 +24,7 @@ export function MediaViewer({ pages: latestPages, initialIndex, onClose }: Media
   const { t } = useTranslation('media');
   const styles = useThemedStyles(createStyles);
   const { width } = useWindowDimensions();
+  const [pageHeight, setPageHeight] = useState(0);
   const listRef = useRef<FlatList<ViewerPage>>(null);
   // A sync that adds or removes an item must not shift the page being viewed.
   const [pages] = useState(latestPages);
@@ -47,6 +48,7 @@ export function MediaViewer({ pages: latestPages, initialIndex, onClose }: Media
         testID="media-pager"
         tabIndex={0}
         data={pages}
+        style={styles.pager}
         horizontal
         pagingEnabled
         scrollEnabled={zoomedIndex !== activeIndex}
@@ -56,9 +58,10 @@ export function MediaViewer({ pages: latestPages, initialIndex, onClose }: Media
         windowSize={3}
         keyExtractor={({ media }) => media.id}
         getItemLayout={(_pages, index) => ({ index, length: width, offset: width * index })}
+        onLayout={(event) => setPageHeight(event.nativeEvent.layout.height)}
         onScroll={(event) => trackScroll(event.nativeEvent.contentOffset.x)}
         renderItem={({ item: { media, label }, index }) => (
-          <View style={[styles.page, { width }]}>
+          <View style={[styles.page, { width, height: pageHeight }]}>
             {media.kind === 'video' ? (
               <VideoPage media={media} isActive={index === activeIndex} />
             ) : (
@@ -95,6 +98,7 @@ export function MediaViewer({ pages: latestPages, initialIndex, onClose }: Media
 
 const createStyles = ({ spacing }: Theme) =>
   StyleSheet.create({
+    pager: { flex: 1 },
     page: { overflow: 'hidden' },
     footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.gutter },
     caption: { flex: 1 },
