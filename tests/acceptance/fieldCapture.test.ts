@@ -40,7 +40,11 @@ test('a visit with 2 photos saved in airplane mode is local, and synced within 3
   await act(async () => services.networkMonitor.setOnline(true));
 
   expect(await visitRow.findByText('Synced', {}, { timeout: 30_000 })).toBeOnTheScreen();
-  await expectStoredVisit({ purpose: 'Stock count', syncState: 'synced', mediaIds: [expect.any(String), expect.any(String)] });
+  await expectStoredVisit({
+    purpose: 'Stock count',
+    syncState: 'synced',
+    mediaIds: [expect.any(String), expect.any(String)],
+  });
 });
 
 test('with location denied, a visit saves with an empty location', async () => {
@@ -59,7 +63,9 @@ test('with location denied, a visit saves with an empty location', async () => {
 
 test('a 30 MB PDF is rejected with a size message, and the form is kept', async () => {
   const services = await signInAndOpenLead();
-  services.mediaPicker.selectedDocument = createPickedDocument(services.fileStore, { sizeBytes: 30 * BYTES_PER_MEGABYTE });
+  services.mediaPicker.selectedDocument = createPickedDocument(services.fileStore, {
+    sizeBytes: 30 * BYTES_PER_MEGABYTE,
+  });
   await pressControl('button', 'Attach');
   await fillField('Title', 'Audited statements');
 
@@ -72,7 +78,9 @@ test('a 30 MB PDF is rejected with a size message, and the form is kept', async 
 
 test('a PDF within the limit is stored and listed under its category', async () => {
   const services = await signInAndOpenLead();
-  services.mediaPicker.selectedDocument = createPickedDocument(services.fileStore, { fileName: 'certidão.pdf' });
+  services.mediaPicker.selectedDocument = createPickedDocument(services.fileStore, {
+    fileName: 'certidão.pdf',
+  });
   await pressControl('button', 'Attach');
   await pressControl('button', 'Files');
   await pressControl('radio', 'Other');

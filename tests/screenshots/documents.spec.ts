@@ -3,7 +3,11 @@ import { chooseFiles, downloadSeededPhotos, getButton, openSeededLead } from './
 import { test } from './support/fixtures';
 
 function buildPdf(sizeMegabytes: number) {
-  return { name: 'contrato_social_consolidado.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(sizeMegabytes * 1024 * 1024) };
+  return {
+    name: 'contrato_social_consolidado.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.alloc(sizeMegabytes * 1024 * 1024),
+  };
 }
 
 test.beforeEach(({ page, t }) => openSeededLead(page, t, 'Metalúrgica Serra Azul'));

@@ -1,7 +1,16 @@
-import { chooseFiles, denyCapture, downloadSeededPhotos, getButton, openSeededLead } from './support/fieldWork';
+import {
+  chooseFiles,
+  denyCapture,
+  downloadSeededPhotos,
+  getButton,
+  openSeededLead,
+} from './support/fieldWork';
 import { test } from './support/fixtures';
 
-test.use({ permissions: ['geolocation', 'camera', 'microphone'], geolocation: { latitude: -23.55052, longitude: -46.63331, accuracy: 12 } });
+test.use({
+  permissions: ['geolocation', 'camera', 'microphone'],
+  geolocation: { latitude: -23.55052, longitude: -46.63331, accuracy: 12 },
+});
 
 test.beforeEach(({ page, t }) => openSeededLead(page, t, 'Metalúrgica Serra Azul'));
 

@@ -3,8 +3,14 @@ import { SAMPLE_JPEG, SAMPLE_MP4, SAMPLE_PDF, type FakeFileStore } from './devic
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-export function createPhoto(fileStore: FakeFileStore, { sizeBytes = SAMPLE_JPEG.length } = {}): CapturedMedia {
-  return { kind: 'photo', uri: fileStore.addTemporaryFile('photo.heic', Buffer.concat([SAMPLE_JPEG], sizeBytes)) };
+export function createPhoto(
+  fileStore: FakeFileStore,
+  { sizeBytes = SAMPLE_JPEG.length } = {},
+): CapturedMedia {
+  return {
+    kind: 'photo',
+    uri: fileStore.addTemporaryFile('photo.heic', Buffer.concat([SAMPLE_JPEG], sizeBytes)),
+  };
 }
 
 export function createVideo(
@@ -19,5 +25,9 @@ export function createPickedDocument(
   fileStore: FakeFileStore,
   { fileName = 'balanço_2026.pdf', mimeType = 'application/pdf', sizeBytes = SAMPLE_PDF.length } = {},
 ): PickedDocument {
-  return { uri: fileStore.addTemporaryFile('document', Buffer.concat([SAMPLE_PDF], sizeBytes)), fileName, mimeType };
+  return {
+    uri: fileStore.addTemporaryFile('document', Buffer.concat([SAMPLE_PDF], sizeBytes)),
+    fileName,
+    mimeType,
+  };
 }

@@ -44,6 +44,8 @@ export function denyCapture(page: Page, trackKind: 'audio' | 'video'): Promise<v
   return page.evaluate((deniedKind) => {
     const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = (constraints) =>
-      constraints?.[deniedKind] ? Promise.reject(new DOMException('Denied', 'NotAllowedError')) : getUserMedia(constraints);
+      constraints?.[deniedKind]
+        ? Promise.reject(new DOMException('Denied', 'NotAllowedError'))
+        : getUserMedia(constraints);
   }, trackKind);
 }

@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { createPickedDocument } from '../../../../tests/support/capturedFiles';
 import type { FakeDeviceServices } from '../../../../tests/support/device';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildDocument, buildLead } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { selectEntries } from '../../../store';
@@ -130,14 +130,19 @@ describe('form', () => {
     await pressButton('Close');
     await act(async () => {
       services.networkMonitor.setOnline(false);
-      navigation.navigate('DocumentForm', { leadId: LEAD.id, entryId: selectEntries(store.getState())[0]?.id });
+      navigation.navigate('DocumentForm', {
+        leadId: LEAD.id,
+        entryId: selectEntries(store.getState())[0]?.id,
+      });
     });
     await pressButton('Remove: balanço_2026.pdf');
     await pickFile(services, { fileName: 'DRE.pdf' });
 
     await pressButton('Attach');
 
-    expect(selectEntries(store.getState())).toMatchObject([{ status: 'pending', payload: { fileName: 'DRE.pdf', category: 'financials' } }]);
+    expect(selectEntries(store.getState())).toMatchObject([
+      { status: 'pending', payload: { fileName: 'DRE.pdf', category: 'financials' } },
+    ]);
     expect(services.fileStore.listStorageNames()).toHaveLength(1);
   });
 });
@@ -146,7 +151,11 @@ describe('list', () => {
   const document = buildDocument({ leadId: LEAD.id });
 
   function renderList({ isOffline = false } = {}) {
-    return renderScreen('LeadDetail', { leadId: LEAD.id, tab: 'documents' }, { records: { leads: [LEAD], documents: [document] }, isOffline });
+    return renderScreen(
+      'LeadDetail',
+      { leadId: LEAD.id, tab: 'documents' },
+      { records: { leads: [LEAD], documents: [document] }, isOffline },
+    );
   }
 
   test('opens a document in the system viewer', async () => {
@@ -155,7 +164,10 @@ describe('list', () => {
     await pressButton(/^Balance sheet 2026/);
 
     expect(services.fileViewer.openedFiles).toMatchObject([
-      { fileName: 'balanço.pdf', source: { uri: expect.stringContaining(`/documents/${document.id}/content`) } },
+      {
+        fileName: 'balanço.pdf',
+        source: { uri: expect.stringContaining(`/documents/${document.id}/content`) },
+      },
     ]);
   });
 

@@ -67,9 +67,12 @@ export const DocumentRow = memo(function DocumentRow({
           />
         }
       >
-        {(isAddedAfterFreeze || uploadEntry) && (<View style={styles.badges}>
-{isAddedAfterFreeze && <Badge tone="warning" icon="clock" label={t('list.addedAfterFreeze')} />}
-<SyncStateBadge recordId={id} hidesSynced /></View>)}
+        {(isAddedAfterFreeze || uploadEntry) && (
+          <View style={styles.badges}>
+            {isAddedAfterFreeze && <Badge tone="warning" icon="clock" label={t('list.addedAfterFreeze')} />}
+            <SyncStateBadge recordId={id} hidesSynced />
+          </View>
+        )}
         {uploadEntry && <UploadStatus entry={uploadEntry} />}
       </ListItem>
       <ActionSheet

@@ -59,20 +59,20 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
   // The form must not reappear while the screen closes after the upload.
   const showsUpload = uploadPhase === 'sending' || uploadPhase === 'stored';
   const footer = showsUpload ? (
-      <ActionFooter hint={t('upload.leaveHint')}>
-        <Button variant="outline" label={t('upload.leave')} onPress={returnToLead} />
-      </ActionFooter>
-    ) : (
-      <ActionFooter hint={lead ? undefined : t('form.leadMissing')}>
-        <Button
-          icon="paperclip"
-          label={t('form.submit')}
-          isLoading={isSubmitting}
-          isDisabled={!lead}
-          onPress={submitForm}
-        />
-      </ActionFooter>
-    );
+    <ActionFooter hint={t('upload.leaveHint')}>
+      <Button variant="outline" label={t('upload.leave')} onPress={returnToLead} />
+    </ActionFooter>
+  ) : (
+    <ActionFooter hint={lead ? undefined : t('form.leadMissing')}>
+      <Button
+        icon="paperclip"
+        label={t('form.submit')}
+        isLoading={isSubmitting}
+        isDisabled={!lead}
+        onPress={submitForm}
+      />
+    </ActionFooter>
+  );
 
   return (
     <Screen

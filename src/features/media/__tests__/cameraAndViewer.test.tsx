@@ -1,15 +1,15 @@
 import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
-import { pressButton } from '../../../../tests/support/interactions';
 import type { ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createSignedInStore } from '../../../../tests/support/createSignedInStore';
+import { pressButton } from '../../../../tests/support/interactions';
+import { buildMediaItem } from '../../../../tests/support/records';
 import { DeviceProviders } from '../../../app/DeviceProviders';
 import { StoreProviders } from '../../../app/StoreProviders';
 import { AudioRecordingContext } from '../AudioRecordingContext';
 import { CameraModal } from '../components/camera/CameraModal';
 import { MediaGrid } from '../components/MediaGrid';
-import { buildMediaItem } from '../../../../tests/support/records';
 
 const PHOTO = buildMediaItem();
 const VIDEO = buildMediaItem({ kind: 'video', durationSec: 12 });
@@ -31,7 +31,10 @@ jest.useFakeTimers();
 describe('camera', () => {
   async function renderCamera(options?: { isRecordingAudio: boolean }) {
     const handlers = { onCapture: jest.fn(), onClose: jest.fn() };
-    const services = await renderWithStore(<CameraModal title="0 of 20" allowsVideos {...handlers} />, options);
+    const services = await renderWithStore(
+      <CameraModal title="0 of 20" allowsVideos {...handlers} />,
+      options,
+    );
     return { services, ...handlers };
   }
 
@@ -132,7 +135,11 @@ describe('viewer', () => {
     const { width, height } = Dimensions.get('window');
 
     await fireEventAsync.scroll(screen.getByTestId('media-pager'), {
-      nativeEvent: { contentOffset: { x: 0, y: 0 }, contentSize: { width: 2 * width, height }, layoutMeasurement: { width, height } },
+      nativeEvent: {
+        contentOffset: { x: 0, y: 0 },
+        contentSize: { width: 2 * width, height },
+        layoutMeasurement: { width, height },
+      },
     });
 
     expect(screen.getByText('Plant photo')).toBeOnTheScreen();

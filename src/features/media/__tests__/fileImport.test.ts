@@ -1,4 +1,9 @@
-import { BYTES_PER_MEGABYTE, createPhoto, createPickedDocument, createVideo } from '../../../../tests/support/capturedFiles';
+import {
+  BYTES_PER_MEGABYTE,
+  createPhoto,
+  createPickedDocument,
+  createVideo,
+} from '../../../../tests/support/capturedFiles';
 import { createSignedInStore } from '../../../../tests/support/createSignedInStore';
 import { importDocument, importMedia, importSelection } from '../model/fileImport';
 import { isAcceptedFileType } from '../model/fileTypes';
@@ -8,7 +13,9 @@ describe('importDocument', () => {
     const { store, services } = await createSignedInStore();
     const sizeBytes = 25 * BYTES_PER_MEGABYTE;
 
-    const importedFile = await store.dispatch(importDocument(createPickedDocument(services.fileStore, { sizeBytes })));
+    const importedFile = await store.dispatch(
+      importDocument(createPickedDocument(services.fileStore, { sizeBytes })),
+    );
 
     expect(importedFile).toMatchObject({ fileName: 'balanço_2026.pdf', file: { sizeBytes } });
     expect(services.fileStore.listStorageNames()).toEqual([importedFile.file.storageName]);
@@ -56,7 +63,10 @@ describe('importMedia', () => {
 
     const media = await store.dispatch(importMedia(createPhoto(services.fileStore)));
 
-    expect(media).toMatchObject({ fileName: expect.stringMatching(/\.jpg$/), file: { mimeType: 'image/jpeg' } });
+    expect(media).toMatchObject({
+      fileName: expect.stringMatching(/\.jpg$/),
+      file: { mimeType: 'image/jpeg' },
+    });
   });
 
   test('stores a video of exactly 60 s under the extension of its container', async () => {
@@ -91,8 +101,15 @@ describe('importMedia', () => {
 });
 
 test('importSelection does not count a refused item against the limit', async () => {
-  const { store, services: { fileStore } } = await createSignedInStore();
-  const selection = [createPhoto(fileStore, { sizeBytes: 0 }), createVideo(fileStore), createPhoto(fileStore)];
+  const {
+    store,
+    services: { fileStore },
+  } = await createSignedInStore();
+  const selection = [
+    createPhoto(fileStore, { sizeBytes: 0 }),
+    createVideo(fileStore),
+    createPhoto(fileStore),
+  ];
   const onImport = jest.fn();
 
   const errors = await store.dispatch(importSelection(selection, 1, onImport));

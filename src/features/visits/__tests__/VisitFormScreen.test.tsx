@@ -1,7 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { createPhoto, createVideo } from '../../../../tests/support/capturedFiles';
 import { createFakeDeviceServices, type FakeDeviceServices } from '../../../../tests/support/device';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildLead } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import type { CapturedMedia, LocationResult } from '../../../shared/device';
@@ -9,10 +9,19 @@ import { selectHasUnsentWork, selectLeadTasks, selectVisitsById, type AppStore }
 
 const LEAD = buildLead();
 const OTHER_LEAD = buildLead({ companyName: 'Transportes Ipê', documentNumber: '11444777000161' });
-const OFFICE_POSITION: LocationResult = { status: 'located', latitude: -22.9, longitude: -43.2, accuracyMeters: 5 };
+const OFFICE_POSITION: LocationResult = {
+  status: 'located',
+  latitude: -22.9,
+  longitude: -43.2,
+  accuracyMeters: 5,
+};
 
 function renderForm(services = createFakeDeviceServices()) {
-  return renderScreen('VisitForm', { leadId: LEAD.id }, { records: { leads: [LEAD, OTHER_LEAD] }, services, isOffline: true });
+  return renderScreen(
+    'VisitForm',
+    { leadId: LEAD.id },
+    { records: { leads: [LEAD, OTHER_LEAD] }, services, isOffline: true },
+  );
 }
 
 function renderFormWithLocation(result: LocationResult | Promise<LocationResult>) {
@@ -46,7 +55,12 @@ describe('saving', () => {
 
     const visit = await saveWithPurpose(store);
 
-    expect(visit).toMatchObject({ findings: 'Two shifts running.', address: null, lat: -23.55052, accuracyMeters: 12 });
+    expect(visit).toMatchObject({
+      findings: 'Two shifts running.',
+      address: null,
+      lat: -23.55052,
+      accuracyMeters: 12,
+    });
     expect(navigation.getCurrentRoute()).toMatchObject({ name: 'LeadDetail', params: { leadId: LEAD.id } });
   });
 
@@ -102,7 +116,10 @@ describe('saving', () => {
     await pressButton(/^Lead:/);
     await pressButton(/Transportes Ipê/);
 
-    expect(await saveWithPurpose(store)).toMatchObject({ leadId: OTHER_LEAD.id, findings: 'Two shifts running.' });
+    expect(await saveWithPurpose(store)).toMatchObject({
+      leadId: OTHER_LEAD.id,
+      findings: 'Two shifts running.',
+    });
   });
 });
 
@@ -170,24 +187,37 @@ describe('media', () => {
   test('a 61 s video is refused and the rest of the selection is kept', async () => {
     const { services } = await renderForm();
 
-    await pickFromLibrary(services, [createVideo(services.fileStore, { durationSec: 61 }), createPhoto(services.fileStore)]);
+    await pickFromLibrary(services, [
+      createVideo(services.fileStore, { durationSec: 61 }),
+      createPhoto(services.fileStore),
+    ]);
 
-    expect(screen.getByText('1 item was not added. This video is longer than the 60-second limit.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 item was not added. This video is longer than the 60-second limit.'),
+    ).toBeOnTheScreen();
     expect(screen.getByText('1 of 20')).toBeOnTheScreen();
   });
 
   test('a 21st photo is refused with the limit', async () => {
     const { services } = await renderForm();
 
-    await pickFromLibrary(services, Array.from({ length: 21 }, () => createPhoto(services.fileStore)));
+    await pickFromLibrary(
+      services,
+      Array.from({ length: 21 }, () => createPhoto(services.fileStore)),
+    );
 
-    expect(screen.getByText('1 item was not added. A visit can have at most 20 photos and videos.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('1 item was not added. A visit can have at most 20 photos and videos.'),
+    ).toBeOnTheScreen();
     expect(services.fileStore.listStorageNames()).toHaveLength(20);
   });
 
   test('the shutter is disabled after the 20th item', async () => {
     const { services } = await renderForm();
-    await pickFromLibrary(services, Array.from({ length: 19 }, () => createPhoto(services.fileStore)));
+    await pickFromLibrary(
+      services,
+      Array.from({ length: 19 }, () => createPhoto(services.fileStore)),
+    );
     await pressButton('Camera');
 
     await pressButton('Take photo');
@@ -232,7 +262,11 @@ describe('draft', () => {
 
     const { store } = await restartApp(services);
 
-    expect(await saveWithPurpose(store)).toMatchObject({ findings: 'Two shifts running.', mediaIds: [expect.any(String)], lat: -23.55052 });
+    expect(await saveWithPurpose(store)).toMatchObject({
+      findings: 'Two shifts running.',
+      mediaIds: [expect.any(String)],
+      lat: -23.55052,
+    });
   });
 
   test('is on disk before the picker opens', async () => {

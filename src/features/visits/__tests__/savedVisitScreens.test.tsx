@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildVisitChanges } from '../../../../tests/support/changes';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildLead, buildVisit, OTHER_AGENT } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { selectEntries, selectVisitsById, type Change } from '../../../store';
@@ -28,7 +28,11 @@ describe('detail', () => {
   test("counts the files that are still on the author's phone", async () => {
     const visit = buildVisit({ mediaIds: ['a', 'b'], pendingMediaIds: ['a', 'b'], syncState: 'uploading' });
 
-    await renderScreen('VisitDetail', { visitId: visit.id }, { records: { visits: [visit] }, user: OTHER_AGENT });
+    await renderScreen(
+      'VisitDetail',
+      { visitId: visit.id },
+      { records: { visits: [visit] }, user: OTHER_AGENT },
+    );
 
     expect(screen.getByText(/2 files have yet to arrive/)).toBeOnTheScreen();
   });
@@ -38,11 +42,18 @@ describe('detail', () => {
 
     await pressButton('Create a follow-up task');
 
-    expect(navigation.getCurrentRoute()).toMatchObject({ name: 'TaskForm', params: { leadId: LEAD.id, title: 'Send the proposal' } });
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'TaskForm',
+      params: { leadId: LEAD.id, title: 'Send the proposal' },
+    });
   });
 
   test('deleting an unsynced visit deletes its files', async () => {
-    const { store, services } = await renderScreen('LeadDetail', { leadId: LEAD.id }, { records: { leads: [LEAD] }, isOffline: true });
+    const { store, services } = await renderScreen(
+      'LeadDetail',
+      { leadId: LEAD.id },
+      { records: { leads: [LEAD] }, isOffline: true },
+    );
     await act(() => store.dispatch(saveChanges(buildVisitChanges(LEAD.id, services.fileStore, 2))));
     await pressButton(/Plant inspection/);
 
@@ -55,13 +66,20 @@ describe('detail', () => {
 
 describe('correction', () => {
   test('queues only the changed field, with the version that the form opened with', async () => {
-    const { store, receiveChanges } = await renderScreen('VisitCorrection', { visitId: VISIT.id }, { records });
+    const { store, receiveChanges } = await renderScreen(
+      'VisitCorrection',
+      { visitId: VISIT.id },
+      { records },
+    );
     await fillField('Findings', 'Two shifts.');
     await receiveChanges({ visits: [{ ...VISIT, purpose: 'Audit', version: 2 }] });
 
     await pressButton('Save correction');
 
-    expect(selectEntries(store.getState())[0]).toHaveProperty('payload', { version: 1, findings: 'Two shifts.' });
+    expect(selectEntries(store.getState())[0]).toHaveProperty('payload', {
+      version: 1,
+      findings: 'Two shifts.',
+    });
   });
 
   test('keeps the typed text when the visit is deleted', async () => {
@@ -75,12 +93,18 @@ describe('correction', () => {
   });
 
   /** Sends `change`, which the server must refuse, and opens its entry offline. */
-  async function openRefusedChange({ store, services, navigation }: Awaited<ReturnType<typeof renderScreen>>, change: Change) {
+  async function openRefusedChange(
+    { store, services, navigation }: Awaited<ReturnType<typeof renderScreen>>,
+    change: Change,
+  ) {
     await act(async () => {
       await store.dispatch(saveChanges([change]));
       await store.dispatch(syncRecords());
       services.networkMonitor.setOnline(false);
-      navigation.navigate('VisitCorrection', { visitId: change.recordId, entryId: selectEntries(store.getState())[0]?.id });
+      navigation.navigate('VisitCorrection', {
+        visitId: change.recordId,
+        entryId: selectEntries(store.getState())[0]?.id,
+      });
     });
   }
 
@@ -93,7 +117,9 @@ describe('correction', () => {
 
     await pressButton('Save correction');
 
-    expect(selectEntries(app.store.getState())).toMatchObject([{ status: 'pending', payload: { ...payload, version: 2 } }]);
+    expect(selectEntries(app.store.getState())).toMatchObject([
+      { status: 'pending', payload: { ...payload, version: 2 } },
+    ]);
   });
 
   test('a refused creation is queued again with the corrected text', async () => {
@@ -105,6 +131,8 @@ describe('correction', () => {
 
     await pressButton('Save correction');
 
-    expect(selectEntries(app.store.getState())).toMatchObject([{ op: 'createVisit', status: 'pending', payload: { purpose: 'Audit' } }]);
+    expect(selectEntries(app.store.getState())).toMatchObject([
+      { op: 'createVisit', status: 'pending', payload: { purpose: 'Audit' } },
+    ]);
   });
 });

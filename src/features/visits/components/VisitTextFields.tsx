@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../shared/ui';
 import type { VisitText } from '../model/schemas';
 
-/** The fields that the report and its correction share. Requires a `FormProvider`. */
-export function VisitTextFields(): ReactNode {
+// The report and its correction share these fields, which require a `FormProvider`.
+
+export function ObservationFields(): ReactNode {
   const { t } = useTranslation('visits');
   const { control } = useFormContext<VisitText>();
   return (
@@ -30,13 +31,20 @@ export function VisitTextFields(): ReactNode {
         placeholder={t('placeholders.findings')}
         multiline
       />
-      <FormTextField
-        control={control}
-        name="nextSteps"
-        label={t('fields.nextSteps')}
-        placeholder={t('placeholders.nextSteps')}
-        multiline
-      />
     </>
+  );
+}
+
+export function NextStepsField(): ReactNode {
+  const { t } = useTranslation('visits');
+  const { control } = useFormContext<VisitText>();
+  return (
+    <FormTextField
+      control={control}
+      name="nextSteps"
+      label={t('fields.nextSteps')}
+      placeholder={t('placeholders.nextSteps')}
+      multiline
+    />
   );
 }

@@ -24,7 +24,7 @@ import {
   useAppSelector,
   type OutboxEntry,
 } from '../../../store';
-import { VisitTextFields } from '../components/VisitTextFields';
+import { NextStepsField, ObservationFields } from '../components/VisitTextFields';
 import { getVisitText, saveCorrection } from '../model/corrections';
 import { buildVisitTextSchema } from '../model/schemas';
 
@@ -93,7 +93,8 @@ function CorrectionForm({ openedVisit, refusedEntry, isVisitMissing }: Correctio
         )}
         <Card>
           <FormProvider {...form}>
-            <VisitTextFields />
+            <ObservationFields />
+            <NextStepsField />
           </FormProvider>
           <Notice tone="neutral" icon="lock" message={t('correction.hint')} />
         </Card>

@@ -23,7 +23,7 @@ import { DraftExitSheet } from '../components/DraftExitSheet';
 import { FollowUpField } from '../components/FollowUpField';
 import { LocationRow } from '../components/LocationRow';
 import { VisitDateRow } from '../components/VisitDateRow';
-import { VisitTextFields } from '../components/VisitTextFields';
+import { NextStepsField, ObservationFields } from '../components/VisitTextFields';
 import { useVisitForm } from '../hooks/useVisitForm';
 import { useVisitMedia } from '../hooks/useVisitMedia';
 import { hasUserInput } from '../model/drafts';
@@ -98,13 +98,16 @@ export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>)
           <LocationRow control={control} locatesOnMount={!isRestored} />
           <VisitDateRow control={control} />
         </ListGroup>
-        <Card>
-          <FormProvider {...form}>
-            <VisitTextFields />
-          </FormProvider>
-          <FollowUpField control={control} />
-        </Card>
-        <MediaField {...mediaFieldProps} />
+        <FormProvider {...form}>
+          <Card>
+            <ObservationFields />
+          </Card>
+          <MediaField {...mediaFieldProps} />
+          <Card>
+            <NextStepsField />
+            <FollowUpField control={control} />
+          </Card>
+        </FormProvider>
       </FormBody>
       <DraftExitSheet
         isVisible={blockedExit !== null}
