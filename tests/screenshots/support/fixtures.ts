@@ -37,10 +37,18 @@ export const test = baseTest.extend<Fixtures>({
 
   captureScreen: async ({ page }, provideFixture, { project }) => {
     const loggedWarnings = collectWarnings(page);
+    await page.addInitScript(hideRefreshBadge);
     await provideFixture((name) => captureVariants(page, path.join(OUTPUT_DIRECTORY, project.name, name)));
     expect(loggedWarnings).toEqual([]);
   },
 });
+
+// The content security policy of the server's pages would refuse a style element.
+function hideRefreshBadge(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('.__expo_fast_refresh { display: none !important }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
 
 function collectWarnings(page: Page): string[] {
   const warnings: string[] = [];
@@ -63,7 +71,6 @@ async function captureVariants(page: Page, pathPrefix: string): Promise<void> {
         path: `${pathPrefix}-${colorScheme}-${viewport.width}.png`,
         fullPage: true,
         animations: 'disabled',
-        style: '.__expo_fast_refresh { display: none !important }',
       });
     }
     expect.soft(await findSeriousViolations(page), `${pathPrefix}-${colorScheme}`).toEqual([]);
