@@ -13,3 +13,4 @@ export { profileChanged, sessionEnded, sessionStarted, type SessionEndReason } f
 export { connectivityChanged, pullSettled, uploadProgressed } from './syncStatusSlice';
 export type { AppStore, AppThunk, RootState } from './types';
 export { useFileSource } from './useFileSource';
+export { useUserName } from './useUserName';

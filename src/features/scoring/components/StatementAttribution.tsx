@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import type { FinancialStatementRecord } from '../../../shared/api';
 import { formatDate, formatTime } from '../../../shared/lib';
 import { AppText } from '../../../shared/ui';
-import { selectUsersById, useAppSelector } from '../../../store';
+import { useUserName } from '../../../store';
 
 export function StatementAttribution({ statement }: { statement: FinancialStatementRecord }): ReactNode {
   const { t } = useTranslation('scoring');
-  const author = useAppSelector((state) => selectUsersById(state).get(statement.enteredBy));
+  const authorName = useUserName(statement.enteredBy);
   return (
     <AppText variant="secondary" tone="muted">
       {t('statements.enteredBy', {
-        name: author?.name ?? t('statements.formerMember'),
+        name: authorName,
         date: formatDate(statement.enteredAt),
         time: formatTime(statement.enteredAt),
       })}

@@ -23,7 +23,6 @@ export const agendaItem = {
     rejected: 'Rejected',
     postponed: 'Postponed',
   },
-  formerMember: 'Former member',
   lateChanges: { added: 'Added after voting began', corrected: 'Corrected after voting began' },
   client: {
     request: 'Requested · {{product}}',

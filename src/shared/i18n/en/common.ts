@@ -37,6 +37,7 @@ export const common = {
     longDate: 'dddd, D MMMM',
     longDateWithYear: 'dddd, D MMMM YYYY',
   },
+  formerMember: 'Former member',
   loadError: { title: 'This could not be loaded' },
   missingRecord: {
     title: 'No longer available',

@@ -59,7 +59,6 @@ export const scoring = {
     fiscalYear: 'Fiscal year {{year}}',
     summary: 'Net sales {{netSales}} · net\u00A0result\u00A0{{netProfit}}',
     enteredBy: 'Entered by {{name}} on {{date}} at {{time}}',
-    formerMember: 'a former member',
   },
   figures: {
     netSales: 'Net sales',

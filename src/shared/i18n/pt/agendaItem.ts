@@ -25,7 +25,6 @@ export const agendaItem: typeof english = {
     rejected: 'Reprovado',
     postponed: 'Adiado',
   },
-  formerMember: 'Ex-membro',
   lateChanges: {
     added: 'Inclusão após o início da votação',
     corrected: 'Correção após o início da votação',

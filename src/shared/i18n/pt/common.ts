@@ -42,6 +42,7 @@ export const common: typeof english = {
     longDate: 'dddd, D [de] MMMM',
     longDateWithYear: 'dddd, D [de] MMMM [de] YYYY',
   },
+  formerMember: 'Ex-integrante',
   loadError: { title: 'Não foi possível carregar' },
   missingRecord: {
     title: 'Não está mais disponível',

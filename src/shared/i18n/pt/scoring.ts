@@ -66,7 +66,6 @@ export const scoring: typeof english = {
     fiscalYear: 'Exercício de {{year}}',
     summary: 'Receita {{netSales}} · resultado\u00A0{{netProfit}}',
     enteredBy: 'Informado por {{name}} em {{date}} às {{time}}',
-    formerMember: 'um ex-membro',
   },
   figures: {
     netSales: 'Receita líquida',

@@ -12,7 +12,7 @@ import {
   SummaryCard,
   type SummaryFigure,
 } from '../../../../shared/ui';
-import { selectLeadsById, selectUsersById, useAppSelector } from '../../../../store';
+import { selectLeadsById, useAppSelector, useUserName } from '../../../../store';
 import { formatDocumentNumber, formatPhoneNumber } from '../../../leads';
 import { RISK_BAND_TONES } from '../../../scoring';
 import { selectCompanyName, selectEarlierDecisions } from '../../model/dossier';
@@ -62,11 +62,11 @@ function RequestSummary({ item }: { item: AgendaItemRecord }): ReactNode {
 function LeadDetails({ lead }: { lead: LeadRecord }): ReactNode {
   const { t } = useTranslation('agendaItem');
   const navigation = useStackNavigation();
-  const owner = useAppSelector((state) => selectUsersById(state).get(lead.ownerId));
+  const ownerName = useUserName(lead.ownerId);
   return (
     <Card>
       <DetailRow label={t('client.documentNumber')} value={formatDocumentNumber(lead.documentNumber)} />
-      <DetailRow label={t('client.owner')} value={owner?.name ?? t('formerMember')} />
+      <DetailRow label={t('client.owner')} value={ownerName} />
       {!!lead.contactName && <DetailRow label={t('client.contact')} value={lead.contactName} />}
       {!!lead.contactPhone && (
         <DetailRow label={t('client.phone')} value={formatPhoneNumber(lead.contactPhone)} />

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { AgendaItemRecord, VisitRecord } from '../../../../shared/api';
 import { formatDate } from '../../../../shared/lib';
 import { AppText, Card, DetailParagraph, SectionTitle } from '../../../../shared/ui';
-import { selectUsersById, useAppSelector } from '../../../../store';
+import { useAppSelector, useUserName } from '../../../../store';
 import { getLateChange, selectVisitsNewestFirst } from '../../model/dossier';
 import { ExpandableList } from './ExpandableList';
 import { LateChangeBadge } from './LateChangeBadge';
@@ -31,14 +31,14 @@ export function VisitFindings({ item }: { item: AgendaItemRecord }): ReactNode {
 
 function VisitCard({ visit, frozenAt }: { visit: VisitRecord; frozenAt: string | null }): ReactNode {
   const { t } = useTranslation('agendaItem');
-  const author = useAppSelector((state) => selectUsersById(state).get(visit.authorId));
+  const authorName = useUserName(visit.authorId);
   const lateChange = getLateChange(visit, frozenAt);
   return (
     <Card>
       <View accessible>
         <AppText variant="bodyStrong">{visit.purpose}</AppText>
         <AppText variant="secondary" tone="muted">
-          {`${formatDate(visit.visitedAt)} · ${author?.name ?? t('formerMember')}`}
+          {`${formatDate(visit.visitedAt)} · ${authorName}`}
         </AppText>
       </View>
       {lateChange && <LateChangeBadge change={lateChange} />}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CommitteeRecord, CommitteeStatus } from '../../../../shared/api';
 import { formatWholeAmount } from '../../../../shared/lib';
 import { SummaryCard, type IconName, type SummaryFigure } from '../../../../shared/ui';
-import { selectCurrentUser, selectUsersById, useAppSelector } from '../../../../store';
+import { selectCurrentUser, useAppSelector, useUserName } from '../../../../store';
 import { selectAgendaSummary, selectItemsAwaitingVote, type AgendaSummary } from '../../model/agenda';
 import { selectParticipants } from '../../model/attendance';
 
@@ -23,19 +23,16 @@ interface MeetingSummaryCardProps {
 export function MeetingSummaryCard({ committee, label, onPress }: MeetingSummaryCardProps): ReactNode {
   const { t } = useTranslation('committees');
   const summary = useAppSelector((state) => selectAgendaSummary(state, committee.id));
-  const secretary = useAppSelector((state) => selectUsersById(state).get(committee.secretaryId));
+  const secretaryName = useUserName(committee.secretaryId);
   const figures = useFigures(committee, summary);
   const amountName = committee.status === 'closed' ? 'approvedAmount' : 'requestedAmount';
-  const captions = [
-    t('itemCount', { count: summary.itemCount }),
-    secretary && t('secretary', { name: secretary.name }),
-  ];
+  const captions = [t('itemCount', { count: summary.itemCount }), t('secretary', { name: secretaryName })];
 
   return (
     <SummaryCard
       label={label ?? t(`summary.${amountName}`)}
       value={formatWholeAmount(summary[amountName])}
-      caption={captions.filter(Boolean).join(' · ')}
+      caption={captions.join(' · ')}
       badge={{ label: t(`statuses.${committee.status}`), icon: STATUS_ICONS[committee.status] }}
       figures={figures}
       onPress={onPress}

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AgendaItemRecord, Terms } from '../../../../shared/api';
-import { formatAmount, formatDate, formatPercent, formatTime } from '../../../../shared/lib';
+import { formatAmount, formatBasisPoints, formatDate, formatTime } from '../../../../shared/lib';
 import { AppText, DetailParagraph, DetailRow, SectionTitle } from '../../../../shared/ui';
-import { selectUsersById, useAppSelector } from '../../../../store';
+import { useUserName } from '../../../../store';
 import { AgendaItemStatusBadge } from './AgendaItemStatusBadge';
-
-const BASIS_POINTS_PER_UNIT = 10_000;
 
 interface DecisionSummaryProps {
   item: AgendaItemRecord;
@@ -17,7 +15,6 @@ interface DecisionSummaryProps {
 /** Rows for a `Card` or a sheet, which supplies the gap between them. */
 export function DecisionSummary({ item, title }: DecisionSummaryProps): ReactNode {
   const { t } = useTranslation('agendaItem');
-  const usersById = useAppSelector(selectUsersById);
   return (
     <>
       <SectionTitle
@@ -31,15 +28,19 @@ export function DecisionSummary({ item, title }: DecisionSummaryProps): ReactNod
         <DetailParagraph label={t('outcome.justification')} value={item.justification} />
       )}
       {!!item.decidedAt && !!item.decidedBy && (
-        <AppText variant="secondary" tone="muted">
-          {t('outcome.recordedBy', {
-            name: usersById.get(item.decidedBy)?.name ?? t('formerMember'),
-            date: formatDate(item.decidedAt),
-            time: formatTime(item.decidedAt),
-          })}
-        </AppText>
+        <DecisionAttribution decidedBy={item.decidedBy} decidedAt={item.decidedAt} />
       )}
     </>
+  );
+}
+
+function DecisionAttribution({ decidedBy, decidedAt }: { decidedBy: string; decidedAt: string }): ReactNode {
+  const { t } = useTranslation('agendaItem');
+  const name = useUserName(decidedBy);
+  return (
+    <AppText variant="secondary" tone="muted">
+      {t('outcome.recordedBy', { name, date: formatDate(decidedAt), time: formatTime(decidedAt) })}
+    </AppText>
   );
 }
 
@@ -52,9 +53,7 @@ function TermsRows({ terms }: { terms: Terms }): ReactNode {
       {monthlyRateBasisPoints !== null && (
         <DetailRow
           label={t('monthlyRate')}
-          value={t('monthlyRateValue', {
-            rate: formatPercent(monthlyRateBasisPoints / BASIS_POINTS_PER_UNIT, 2),
-          })}
+          value={t('monthlyRateValue', { rate: formatBasisPoints(monthlyRateBasisPoints) })}
         />
       )}
       {termMonths !== null && <DetailRow label={t('term')} value={t('termValue', { count: termMonths })} />}

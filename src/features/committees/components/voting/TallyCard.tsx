@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { AgendaItemRecord, CommitteeRecord, VoteRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
 import { Avatar, Badge, ListGroup, ListItem, SectionTitle } from '../../../../shared/ui';
-import { selectCurrentUser, selectUsersById, useAppSelector } from '../../../../store';
+import { selectCurrentUser, useAppSelector, useUserName } from '../../../../store';
 import { selectQuorum } from '../../model/quorum';
 import { countVotes, selectAwaitedVoters, selectExpectedVoteCount, VOTE_TONES } from '../../model/voting';
 import { QuorumBadge } from '../QuorumBadge';
@@ -67,7 +67,7 @@ interface VoterRowProps {
 
 function VoterRow({ userId, subtitle, badge }: VoterRowProps): ReactNode {
   const { t } = useTranslation('agendaItem');
-  const name = useAppSelector((state) => selectUsersById(state).get(userId)?.name) ?? t('formerMember');
+  const name = useUserName(userId);
   const isCurrentUser = useAppSelector((state) => selectCurrentUser(state).id === userId);
   return (
     <ListItem
