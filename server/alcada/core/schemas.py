@@ -39,6 +39,9 @@ class ApiModel(BaseModel):
 
 
 class SyncedRecord(ApiModel):
+    # A record is read from a row, where each camelCase lookup would raise and discard an AttributeError.
+    model_config = ConfigDict(validate_by_alias=False)
+
     id: str
     change_sequence: int = Field(description="Of two copies of a record, the higher value is the newer.")
 

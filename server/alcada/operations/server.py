@@ -1,3 +1,4 @@
+import gc
 import logging
 import ssl
 from typing import Self
@@ -46,6 +47,8 @@ def run_server(settings: Settings, listener: ListenerSettings, smtp: SmtpSetting
     app = create_app(settings, SmtpMailer(smtp) if smtp.host else None)
     config = build_server_config(app, listener)
     logger.info("Starting: host=%s, port=%d, mail_enabled=%s", listener.host, listener.port, bool(smtp.host))
+    # The objects of the loaded modules are permanent. Each full collection would pause to traverse them.
+    gc.freeze()
     uvicorn.Server(config).run()
 
 

@@ -36,6 +36,8 @@ class Feed(Generic[ModelT]):
     select_visible_rows: Callable[[Actor], Select[ModelT]]
     # Given when the record's fields depend on who reads it.
     build_record: Callable[[Actor, ModelT], BaseModel] | None = None
+    # Set when every field of the record is a column. Such rows load faster without ORM instances.
+    has_only_columns: bool = False
 
 
 def select_tombstones(actor: Actor) -> Select[Tombstone]:
@@ -47,13 +49,13 @@ def select_tombstones(actor: Actor) -> Select[Tombstone]:
 FEEDS: dict[str, Feed[Any]] = {
     "organizations": Feed(Organization, select_organization),
     "users": Feed(Membership, select_memberships),
-    "leads": Feed(Lead, select_leads),
-    "stage_changes": Feed(StageChange, select_stage_changes),
+    "leads": Feed(Lead, select_leads, has_only_columns=True),
+    "stage_changes": Feed(StageChange, select_stage_changes, has_only_columns=True),
     "tasks": Feed(Task, select_tasks),
     "visits": Feed(Visit, select_visits),
     "documents": Feed(Document, select_documents),
     "media_items": Feed(MediaItem, select_media_items),
-    "financial_statements": Feed(FinancialStatement, select_financial_statements),
+    "financial_statements": Feed(FinancialStatement, select_financial_statements, has_only_columns=True),
     "committees": Feed(Committee, select_committees, build_committee_record),
     "agenda_items": Feed(AgendaItem, select_agenda_items, build_agenda_item_record),
     "deletions": Feed(Tombstone, select_tombstones),

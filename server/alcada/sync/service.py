@@ -10,7 +10,7 @@ from alcada.sync.cursor import decode_cursor, encode_cursor
 from alcada.sync.feeds import FEEDS, Feed
 from alcada.sync.schemas import SyncPage
 
-PAGE_SIZE = 2000
+PAGE_SIZE = 1000
 
 # One merge of the tables' change indexes finds where the page ends and which feeds it touches.
 NEXT_CHANGES_QUERY = (
@@ -53,7 +53,12 @@ def read_feed(
 ) -> Sequence[Any]:
     """Read the records changed after `start_sequence`, up to and including `end_sequence`."""
     is_in_page = feed.model.change_sequence.between(start_sequence + 1, end_sequence)
-    rows = db_session.scalars(feed.select_visible_rows(actor).where(is_in_page)).all()
+    statement = feed.select_visible_rows(actor).where(is_in_page)
+    if feed.has_only_columns:
+        result = db_session.connection().execute(statement)
+        column_names = list(result.keys())
+        return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+    rows = db_session.scalars(statement).all()
     if feed.build_record is None:
         return rows
     return [feed.build_record(actor, row) for row in rows]

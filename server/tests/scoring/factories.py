@@ -1,6 +1,6 @@
 from alcada.core.i18n import Language
 from alcada.scoring.evaluation import build_evaluation
-from alcada.scoring.schemas import FinancialStatementRecord
+from alcada.scoring.schemas import FinancialFigures, FinancialStatementRecord
 from alcada.scoring.scorecard import Bin, PointsTable, Scorecard, TrainingSummary
 from tests.support.statements import STATEMENT_FIGURES
 
@@ -35,7 +35,7 @@ def build_statement(fiscal_year=2024, **overrides):
         version=1,
         entered_by="user-1",
         entered_at="2025-03-01T12:00:00Z",
-        **STATEMENT_FIGURES | overrides,
+        **FinancialFigures(**STATEMENT_FIGURES | overrides).model_dump(),
     )
 
 
