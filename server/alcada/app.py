@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -15,6 +16,8 @@ from alcada.sync.broker import ChangeBroker
 
 API_TITLE = "Alçada API"
 API_VERSION = "1.0.0"
+# One change makes every phone pull at once. More threads only contend for the GIL and use more memory.
+MAX_SYNC_THREAD_COUNT = 2
 
 
 def create_app(settings: Settings, mailer: Mailer | None) -> FastAPI:
@@ -37,6 +40,7 @@ def create_app(settings: Settings, mailer: Mailer | None) -> FastAPI:
     app.state.database = database
     app.state.broker = broker
     app.state.mailer = mailer
+    app.state.sync_semaphore = asyncio.Semaphore(MAX_SYNC_THREAD_COUNT)
 
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(FormCharsetMiddleware)

@@ -1,6 +1,6 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
-from threading import BoundedSemaphore
+from threading import Lock
 
 from sqlalchemy.orm import Session
 
@@ -12,8 +12,8 @@ from alcada.auth.errors import InvalidCredentialsError
 from alcada.auth.schemas import Credentials
 from alcada.core.database import Database
 
-# Each Argon2 verification allocates 64 MB.
-attempt_semaphore = BoundedSemaphore(4)
+# One Argon2 verification allocates 64 MB and already runs on four threads.
+attempt_lock = Lock()
 
 
 @contextmanager
@@ -32,7 +32,7 @@ def begin_sign_in(
 
 def verify_credentials(database: Database, credentials: Credentials, client_address: str) -> User:
     """Argon2 runs outside any transaction."""
-    with attempt_semaphore:
+    with attempt_lock:
         with database.begin_write() as db_session:
             throttle.check_sign_in_is_allowed(db_session, credentials.email, client_address)
             # Recorded in advance, or concurrent attempts would all pass the check above.

@@ -51,7 +51,8 @@ async def send_events(
             await socket.send_json({"type": event_type})
             event_type = await wait_for_event(change_event)
             # A revoked token or a removed member must not learn even that something changed.
-            await run_in_threadpool(authenticate_member)
+            async with socket.app.state.sync_semaphore:
+                await run_in_threadpool(authenticate_member)
     finally:
         disconnect_task.cancel()
 

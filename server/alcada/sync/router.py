@@ -1,7 +1,8 @@
 import gzip
+from collections.abc import AsyncIterator
 from typing import Literal
 
-from fastapi import APIRouter, Request, Response, WebSocket
+from fastapi import APIRouter, Depends, Request, Response, WebSocket
 
 from alcada.auth.dependencies import Reader
 from alcada.core.dependencies import AppDatabase, AppSettings
@@ -17,12 +18,20 @@ class Health(ApiModel):
     status: Literal["ok"]
 
 
+async def acquire_sync_semaphore(request: Request) -> AsyncIterator[None]:
+    async with request.app.state.sync_semaphore:
+        yield
+
+
 @router.get("/health")
 async def check_health() -> Health:
     return Health(status="ok")
 
 
-@router.get("/sync", response_model=SyncPage)
+# With this scope the semaphore is released before the response is sent, so a slow network cannot hold it.
+@router.get(
+    "/sync", response_model=SyncPage, dependencies=[Depends(acquire_sync_semaphore, scope="function")]
+)
 def get_changes(request: Request, reader: Reader, cursor: str = "") -> Response:
     """Answers 410 `cursor_expired` when the client must replace its records."""
     body = reader.call_service(SyncPage, read_sync_page, cursor).model_dump_json(by_alias=True).encode()
