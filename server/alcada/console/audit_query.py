@@ -48,8 +48,10 @@ class AuditPage:
 
 
 def iterate_conditions(query: AuditQuery, time_zone: ZoneInfo) -> Iterator[ColumnElement[bool]]:
-    for term in parse_search_terms(query.lead):
-        yield Lead.search_text.contains(term, autoescape=True)
+    if terms := parse_search_terms(query.lead):
+        # A subquery scans the leads once. A condition on the join would look up the lead of each event.
+        conditions = (Lead.search_text.contains(term, autoescape=True) for term in terms)
+        yield AuditEvent.lead_id.in_(select(Lead.id).where(*conditions))
     if query.actor_id:
         yield AuditEvent.actor_id == query.actor_id
     if query.start_date:

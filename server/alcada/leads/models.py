@@ -39,6 +39,7 @@ class Lead(SyncedModel):
         build_change_index(),
         Index(None, "org_id", "document_number", unique=True, sqlite_where=text("deleted_at IS NULL")),
         Index(None, "org_id", "search_text", sqlite_where=text("deleted_at IS NULL")),
+        Index(None, "org_id", "owner_id", sqlite_where=text("deleted_at IS NULL")),
     )
 
     owner_id: Mapped[str] = mapped_column(ForeignKey("users.id"))

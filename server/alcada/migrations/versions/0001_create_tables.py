@@ -83,9 +83,16 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["org_id"], ["organizations.id"], name=op.f("fk_audit_events_org_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
     )
-    op.create_index(op.f("ix_audit_events_actor_id"), "audit_events", ["actor_id"], unique=False)
     op.create_index(op.f("ix_audit_events_lead_id"), "audit_events", ["lead_id"], unique=False)
-    op.create_index(op.f("ix_audit_events_org_id"), "audit_events", ["org_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_events_org_id_actor_id_occurred_at"),
+        "audit_events",
+        ["org_id", "actor_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_org_id_occurred_at"), "audit_events", ["org_id", "occurred_at"], unique=False
+    )
     op.create_table(
         "auth_sessions",
         sa.Column("id", sa.String(), nullable=False),
@@ -223,6 +230,13 @@ def upgrade() -> None:
         "leads",
         ["org_id", "document_number"],
         unique=True,
+        sqlite_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_leads_org_id_owner_id"),
+        "leads",
+        ["org_id", "owner_id"],
+        unique=False,
         sqlite_where=sa.text("deleted_at IS NULL"),
     )
     op.create_index(
