@@ -9,7 +9,7 @@ from alcada.spreadsheets.header import count_missing_columns
 from alcada.spreadsheets.sheet import Sheet, collect_rows, iterate_filled_rows
 
 DELIMITERS = ",;\t|"
-# What Excel writes in Brazil. Among all code pages, a short Portuguese file is often taken for Windows-1250.
+# The encodings of Excel in Brazil. Unrestricted, the library decodes short Portuguese files as Windows-1250.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 # Below the csv module's field size limit, so that no delimiter fails on the sample.
 SAMPLE_LENGTH = 100_000
@@ -55,5 +55,6 @@ def detect_delimiter(sample: str) -> str:
 
 def read_csv_sheet(content: bytes) -> Sheet:
     text = decode_text(content)
-    cell_rows = split_cells_checking_quotes(text, detect_delimiter(text[:SAMPLE_LENGTH]))
-    return Sheet(collect_rows(iterate_filled_rows(cell_rows)), is_delimited=True)
+    delimiter = detect_delimiter(text[:SAMPLE_LENGTH])
+    cell_rows = split_cells_checking_quotes(text, delimiter)
+    return Sheet(collect_rows(iterate_filled_rows(cell_rows)), delimiter)

@@ -1,7 +1,9 @@
+import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import islice
 
+from alcada.spreadsheets.cells import clean_cell
 from alcada.spreadsheets.errors import MissingColumnsError, SpreadsheetError
 from alcada.spreadsheets.labels import normalize_label
 from alcada.spreadsheets.sheet import Row
@@ -19,6 +21,9 @@ COLUMN_TITLES = {
         "Empresa",
         "Client",
         "Cliente",
+        "Nome do cliente",
+        "Nome fantasia",
+        "Nome",
     ),
     "document_number": (
         "Document number",
@@ -33,13 +38,35 @@ COLUMN_TITLES = {
         "Documento",
     ),
     "contact_name": ("Contact name", "Nome do contato", "Contact", "Contato"),
-    "contact_phone": ("Contact phone", "Telefone do contato", "Phone", "Telefone", "Celular", "WhatsApp"),
-    "requested_amount": ("Requested amount", "Valor solicitado", "Valor pleiteado", "Amount", "Valor"),
+    "contact_phone": (
+        "Contact phone",
+        "Telefone do contato",
+        "Phone",
+        "Telefone",
+        "Fone",
+        "Tel",
+        "Celular",
+        "WhatsApp",
+    ),
+    "requested_amount": (
+        "Requested amount",
+        "Valor solicitado",
+        "Vlr solicitado",
+        "Valor pleiteado",
+        "Valor da operação",
+        "Valor do crédito",
+        "Amount",
+        "Valor",
+    ),
     "product": ("Product", "Produto"),
-    "stage": ("Stage", "Etapa", "Etapa do funil", "Estágio"),
+    "stage": ("Stage", "Etapa", "Etapa do funil", "Estágio", "Fase"),
     "lost_reason": ("Lost reason", "Motivo da perda"),
     "notes": ("Notes", "Observações", "Observação", "Obs"),
 }
+# As in "Valores em R$ mil" or "in thousands".
+SCALE_NOTE_PATTERN = re.compile(
+    r"(R\$|\bem|\bin)\s*(mil|milhares|milh[õo]es|mi|mm|thousands|millions)\b", re.IGNORECASE
+)
 
 
 @dataclass(frozen=True)
@@ -56,10 +83,11 @@ class Header:
         used_indexes = {index for indexes in self.column_indexes.values() for index in indexes}
         return [title for index, title in enumerate(self.row.cells) if title and index not in used_indexes]
 
-    def get_cell(self, row: Row, field_name: str) -> str:
-        for index in self.column_indexes.get(field_name, []):
-            if index < len(row.cells) and row.cells[index]:
-                return row.cells[index]
+    def read_cell(self, row: Row, field_name: str) -> str:
+        is_multiline = field_name == "notes"
+        for index in self.column_indexes[field_name]:
+            if index < len(row.cells) and (text := clean_cell(row.cells[index], is_multiline=is_multiline)):
+                return text
         return ""
 
 
@@ -84,7 +112,20 @@ def count_missing_columns(rows: Iterable[Row]) -> int:
     return len(find_best_header(rows).missing_fields)
 
 
-def check_header(header: Header) -> None:
+def check_amounts_are_unscaled(rows: list[Row], header: Header) -> None:
+    """Refuse a scale note in a title row, or in the title of an unrecognized amount column."""
+    checked_rows = rows[: rows.index(header.row)]
+    if "requested_amount" in header.missing_fields:
+        checked_rows.append(header.row)
+    for row in checked_rows:
+        if match := SCALE_NOTE_PATTERN.search(";".join(row.cells)):
+            raise SpreadsheetError("scaled_amounts", row_number=row.number, note=match[0])
+
+
+def check_header(rows: list[Row], header: Header) -> None:
+    if len(header.missing_fields) == len(REQUIRED_FIELDS):
+        raise SpreadsheetError("no_header")
+    check_amounts_are_unscaled(rows, header)
     if header.missing_fields:
         raise MissingColumnsError(header.missing_fields)
     titles = [normalize_label(cell) for cell in header.row.cells]

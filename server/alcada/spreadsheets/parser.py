@@ -6,11 +6,11 @@ from pydantic import ValidationError
 from alcada.core.i18n import Language
 from alcada.leads.models import Stage
 from alcada.leads.schemas import LeadCreate
-from alcada.spreadsheets.cells import clean_cell, parse_cell
+from alcada.spreadsheets.cells import parse_cell
 from alcada.spreadsheets.csv_reader import read_csv_sheet
 from alcada.spreadsheets.errors import SpreadsheetError
 from alcada.spreadsheets.header import REQUIRED_FIELDS, Header, check_header, find_best_header
-from alcada.spreadsheets.labels import get_labels
+from alcada.spreadsheets.labels import get_labels, normalize_label
 from alcada.spreadsheets.sheet import MAX_FILE_BYTES, Row, Sheet
 from alcada.spreadsheets.xlsx_reader import read_xlsx_sheet
 
@@ -18,6 +18,7 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both an .xls file and a password-protected .xlsx file.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 MAX_QUOTED_LENGTH = 40
+TOTAL_LABELS = {"total", "totais", "totalgeral", "subtotal", "soma", "grandtotal"}
 
 
 @dataclass(frozen=True)
@@ -61,23 +62,31 @@ def read_sheet(content: bytes) -> Sheet:
     if len(content) > MAX_FILE_BYTES:
         raise SpreadsheetError("file_too_large")
     if content.startswith(COMPOUND_FILE_SIGNATURE):
-        raise SpreadsheetError("unreadable_file")
+        raise SpreadsheetError("unsupported_workbook")
     return read_xlsx_sheet(content) if content.startswith(ZIP_SIGNATURE) else read_csv_sheet(content)
+
+
+def is_total_row(header: Header, row: Row) -> bool:
+    if any(character.isdigit() for character in header.read_cell(row, "document_number")):
+        return False
+    return any(normalize_label(cell) in TOTAL_LABELS for cell in row.cells)
 
 
 def is_data_row(header: Header, row: Row) -> bool:
     # Printed reports repeat their header on each page.
     if row.number <= header.row.number or row.cells == header.row.cells:
         return False
+    if is_total_row(header, row):
+        return False
     # An ignored column, such as a row counter, is often filled past the last lead.
-    return any(header.get_cell(row, field_name) for field_name in header.column_indexes)
+    return any(header.read_cell(row, field_name) for field_name in header.column_indexes)
 
 
 def parse_field_values(header: Header, row: Row) -> dict[str, Any]:
     field_values = {}
     reasons = []
     for field_name in header.column_indexes:
-        text = clean_cell(header.get_cell(row, field_name), is_multiline=field_name == "notes")
+        text = header.read_cell(row, field_name)
         if text:
             try:
                 field_values[field_name] = parse_cell(field_name, text)
@@ -92,9 +101,19 @@ def parse_field_values(header: Header, row: Row) -> dict[str, Any]:
     return field_values
 
 
+def has_split_cell(sheet: Sheet, header: Header, row: Row) -> bool:
+    """Return whether an unquoted delimiter has shifted the cells of `row`."""
+    if sheet.delimiter is None:
+        return False
+    extra_cells = row.cells[len(header.row.cells) :]
+    if sheet.delimiter != ",":
+        return any(extra_cells)
+    # An unquoted 1,12 becomes two cells and would be read as 1, so even an empty extra cell is refused.
+    return bool(extra_cells) or row.last_filled_index > header.row.last_filled_index
+
+
 def parse_lead(sheet: Sheet, header: Header, row: Row) -> LeadCreate:
-    # An unquoted 1,12 in a comma-separated file becomes two cells, and the amount would be read as 1.
-    if sheet.is_delimited and len(row.cells) > len(header.row.cells):
+    if has_split_cell(sheet, header, row):
         raise RowRefusedError(RefusalReason("too_many_cells"))
     try:
         return LeadCreate(**parse_field_values(header, row))
@@ -108,7 +127,7 @@ def parse_lead_file(content: bytes) -> ParsedFile:
     """Parse a CSV or XLSX file. Raises `SpreadsheetError` only when the whole file is unusable."""
     sheet = read_sheet(content)
     header = find_best_header(sheet.rows)
-    check_header(header)
+    check_header(sheet.rows, header)
     rows = [row for row in sheet.rows if is_data_row(header, row)]
     if not rows:
         raise SpreadsheetError("no_rows")
@@ -123,6 +142,6 @@ def parse_lead_file(content: bytes) -> ParsedFile:
                 raise RowRefusedError(RefusalReason("repeated_lead", first_row_number=first_row_number))
             parsed_file.leads.append(lead)
         except RowRefusedError as error:
-            company_name = header.get_cell(row, "company_name")
+            company_name = header.read_cell(row, "company_name")
             parsed_file.refused_rows.append(RefusedRow(row.number, company_name, error.reasons))
     return parsed_file

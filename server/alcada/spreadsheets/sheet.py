@@ -1,4 +1,4 @@
-"""The form that both file formats are read into: numbered rows of text."""
+"""The common representation of CSV and XLSX files: numbered rows of text."""
 
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
@@ -16,11 +16,16 @@ class Row:
     number: int
     cells: list[str]
 
+    @property
+    def last_filled_index(self) -> int:
+        return max(index for index, cell in enumerate(self.cells) if cell)
+
 
 @dataclass(frozen=True)
 class Sheet:
     rows: list[Row]
-    is_delimited: bool
+    # None for a workbook.
+    delimiter: str | None
     ignored_sheet_names: list[str] = field(default_factory=list)
 
 

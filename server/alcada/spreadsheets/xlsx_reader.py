@@ -52,7 +52,7 @@ def read_lead_worksheet(content: bytes) -> Sheet:
         )
         return Sheet(
             collect_rows(iterate_worksheet_rows(lead_worksheet)),
-            is_delimited=False,
+            delimiter=None,
             ignored_sheet_names=[
                 worksheet.title for worksheet in worksheets if worksheet is not lead_worksheet
             ],

@@ -31,11 +31,16 @@ EQUIVALENT_FILES = {
     "English header": build_csv([ENGLISH_HEADER, ROW]),
     "title and blank rows": build_csv([["Carteira, janeiro"], [], HEADER, [""] * 6, ROW, []]),
     "repeated header": build_csv([HEADER, ROW, HEADER]),
+    "total row": build_csv([HEADER, ROW, ["", "TOTAL GERAL:", "", "", "R$ 1.234,56", ""]]),
+    "trailing delimiter": build_csv([HEADER, [*ROW, ""]]),
+    "end-of-file character": build_csv(TABLE) + b"\x1a",
+    "amount in the title": build_csv([["Leads até R$ 500 mil"], *TABLE]),
+    "scaled extra column": build_csv([[*HEADER, "Faturamento (R$ mil)"], [*ROW, "900"]]),
     "reversed columns": build_csv([HEADER[::-1], ROW[::-1]]),
     "extra columns": build_csv([["Valor", *HEADER, "Cidade"], ["7", *ROW, "Goiânia"]]),
     "numbered blank rows": build_csv([["Nº", *HEADER], ["1", *ROW], ["2"]]),
     "CNPJ and CPF columns": build_csv(
-        [["CPF", "CNPJ", HEADER[0], *HEADER[2:]], ["", ROW[1], ROW[0], *ROW[2:]]]
+        [["CPF", "CNPJ", HEADER[0], *HEADER[2:]], ["-", ROW[1], ROW[0], *ROW[2:]]]
     ),
     "stray spaces": build_csv([[f" {cell.replace(' ', '  ')}\u00a0" for cell in row] for row in TABLE]),
     "text cells": build_xlsx(Leads=TABLE),
@@ -48,11 +53,14 @@ EQUIVALENT_FILES = {
     "cover sheet": build_xlsx(Capa=[["Carteira"]], Leads=TABLE),
 }
 UNUSABLE_FILES = {
-    "empty file": (b"", "missing_columns"),
+    "empty file": (b"", "no_header"),
+    "CSV pasted into one column": (build_xlsx(Leads=[[";".join(row)] for row in TABLE]), "no_header"),
+    "scale in a title row": (build_csv([["Valores em R$ mil"], *TABLE]), "scaled_amounts"),
+    "scale in the header": (build_csv([[*HEADER[:4], "Valor (R$ mil)", "Produto"], ROW]), "scaled_amounts"),
     "header only": (build_csv([HEADER]), "no_rows"),
     "repeated column": (build_csv([[*HEADER, "Produto"], ROW]), "repeated_column"),
     "unclosed quote": (build_csv(TABLE) + b'"Alfa;1\r\n' + build_csv([ROW]), "unclosed_quote"),
-    "xls": (b"\xd0\xcf\x11\xe0" + bytes(100), "unreadable_file"),
+    "xls": (b"\xd0\xcf\x11\xe0" + bytes(100), "unsupported_workbook"),
     "truncated xlsx": (build_xlsx(Leads=TABLE)[:500], "unreadable_file"),
 }
 
