@@ -7,12 +7,10 @@ import { pressControl, server, signInAs } from './support/app';
 let otherSecretary: AxiosInstance;
 
 beforeAll(async () => {
-  // A live server updates the app at any time, so no `act` scope can contain every update.
-  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   otherSecretary = await createApiClient(server, 'multi-role');
 });
 
-/** Starts a meeting, which `time` tells apart from those of other tests, and opens it as the secretary. */
+/** Starts a meeting and opens it as the secretary. `time` must be unique among the tests. */
 async function openNewMeeting(time: string) {
   const { data: committee } = await otherSecretary.post('/committees', {
     scheduledAt: `2099-03-05T${time}:00-03:00`,

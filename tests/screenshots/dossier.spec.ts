@@ -1,25 +1,23 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { SECTION_KEYS, type SectionKey } from '../../src/features/committees/model/sections';
-import type { AgendaItemRecord, SyncPage } from '../../src/shared/api';
+import type { AgendaItemRecord } from '../../src/shared/api';
 import { expectSectionAtTop } from '../e2e/support/dossier';
 import { signInToPreview } from '../e2e/support/sessions';
 import { buildRatios } from '../support/evaluations';
 import { test } from './support/fixtures';
+import { editSyncPages } from './support/syncPages';
 
 const OPEN_ITEM_NAME = 'Plásticos Guaíra';
 const LONG_NAME =
   'Companhia Industrial de Embalagens Plásticas e Derivados Petroquímicos do Vale do Guaíra SA';
 
-async function overrideOpenItem(page: Page, overrides: Partial<AgendaItemRecord>) {
-  await page.route('**/sync*', async (route) => {
-    const response = await route.fetch();
-    const syncPage: SyncPage = await response.json();
-    const agendaItems = syncPage.agendaItems.map((item) =>
+function overrideOpenItem(page: Page, overrides: Partial<AgendaItemRecord>): Promise<void> {
+  return editSyncPages(page, ({ agendaItems }) => ({
+    agendaItems: agendaItems.map((item) =>
       item.companyName === OPEN_ITEM_NAME ? { ...item, ...overrides } : item,
-    );
-    await route.fulfill({ response, json: { ...syncPage, agendaItems } });
-  });
+    ),
+  }));
 }
 
 async function openItemAwaitingVote(page: Page, t: TFunction) {

@@ -1,20 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import type { MediaItemRecord, SyncPage } from '../../src/shared/api';
+import type { MediaItemRecord } from '../../src/shared/api';
 import { signInToApi, signInToPreview } from '../e2e/support/sessions';
 import { SAMPLE_PDF } from '../support/device/sampleFiles';
 import { buildMediaItem } from '../support/records';
 import { test } from './support/fixtures';
+import { editSyncPages } from './support/syncPages';
 
 const LONG_NAME = 'Companhia Brasileira de Distribuição, Logística Integrada e Armazéns Gerais do Sul Ltda.';
-
-async function editSyncPages(page: Page, editPage: (syncPage: SyncPage) => Partial<SyncPage>): Promise<void> {
-  await page.route('**/sync?*', async (route) => {
-    const response = await route.fetch();
-    const syncPage: SyncPage = await response.json();
-    await route.fulfill({ response, json: { ...syncPage, ...editPage(syncPage) } });
-  });
-}
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).last().click();

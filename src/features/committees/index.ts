@@ -1,10 +1,11 @@
-export { AgendaItemScreen } from './screens/AgendaItemScreen';
-export { CommitteesScreen } from './screens/CommitteesScreen';
+export { MeetingProvider } from './components/MeetingProvider';
+export { VotePromptCard } from './components/VotePromptCard';
 export { DecisionSummary } from './components/voting/DecisionSummary';
 export { TallyBar } from './components/voting/TallyBar';
-export { VotePromptCard } from './components/VotePromptCard';
 export { useWithdrawItem } from './hooks/useItemActions';
-export { MeetingProvider } from './components/MeetingProvider';
 export { selectCommentDraftItems } from './model/castVote';
+export { selectNextMeeting } from './model/meetings';
 export { selectDraftCommitteeIds } from './model/unsentWork';
+export { AgendaItemScreen } from './screens/AgendaItemScreen';
+export { CommitteesScreen } from './screens/CommitteesScreen';
 export { MeetingScreen } from './screens/MeetingScreen';

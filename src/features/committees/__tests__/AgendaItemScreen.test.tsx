@@ -1,5 +1,6 @@
 import { fireEventAsync, screen, within } from '@testing-library/react-native';
 import { buildRatios, EVALUATION } from '../../../../tests/support/evaluations';
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   buildAgendaItem,
   buildLead,
@@ -16,10 +17,6 @@ const AFTER_FREEZE = '2027-01-08T13:20:00Z';
 
 function getSection(key: SectionKey) {
   return within(screen.getByTestId(`${key}-section`));
-}
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 function buildVisitWithPhoto(uploadedAt = FROZEN_AT) {

@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { RecordLists } from '../../../../tests/support/FakeServer';
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   AGENT,
   buildAgendaItem,
@@ -9,7 +10,7 @@ import {
   VOTER,
 } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import { ITEM, MEETING, pressButton } from './meetingFixtures';
+import { ITEM, MEETING } from './meetingFixtures';
 
 function renderCommittees(records: RecordLists = {}, user = SECRETARY) {
   return renderScreen('Tabs', { screen: 'Committees' }, { user, records });

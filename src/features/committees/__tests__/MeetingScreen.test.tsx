@@ -1,4 +1,5 @@
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import {
   ADMIN,
   AGENT,
@@ -9,7 +10,7 @@ import {
   SECRETARY,
   VOTER,
 } from '../../../../tests/support/records';
-import { ITEM, MEETING, MEETING_PATH, pressButton, renderMeeting } from './meetingFixtures';
+import { ITEM, MEETING, MEETING_PATH, renderMeeting } from './meetingFixtures';
 
 const SCHEDULED_MEETING = { ...MEETING, status: 'scheduled' } as const;
 const CLOSED_MEETING = { ...MEETING, status: 'closed', closedAt: MEETING.scheduledAt } as const;
@@ -81,7 +82,7 @@ describe('before the meeting', () => {
 describe('attendance', () => {
   const committees = [{ ...MEETING, attendeeIds: [] }];
 
-  it('counts a tap made before the previous one is answered', async () => {
+  it('sends a change made while the previous request is in flight', async () => {
     const { server } = await renderMeeting({ committees });
     server.setResponse(`PATCH ${MEETING_PATH}`, { ...MEETING, version: 2, attendeeIds: [VOTER.id] });
 
@@ -96,7 +97,7 @@ describe('attendance', () => {
     ]);
   });
 
-  it('shows the quorum before the server answers', async () => {
+  it('updates the quorum while the request is in flight', async () => {
     const { server } = await renderMeeting({ committees });
     server.setHandler(`PATCH ${MEETING_PATH}`, () => new Promise(() => {}));
 
@@ -133,7 +134,7 @@ describe('decisions', () => {
   it('sends an approval with its terms', async () => {
     const { server } = await renderMeeting({ agendaItems });
     await chooseDecision('Approve');
-    await fireEventAsync.changeText(screen.getByLabelText('Monthly rate'), '1,85');
+    await fillField('Monthly rate', '1,85');
 
     await pressButton('Record decision');
 
@@ -155,7 +156,7 @@ describe('decisions', () => {
   it('keeps the form and says why when the request fails', async () => {
     await renderMeeting({ agendaItems });
     await chooseDecision('Approve');
-    await fireEventAsync.changeText(screen.getByLabelText('Guarantees'), 'Press line');
+    await fillField('Guarantees', 'Press line');
 
     await pressButton('Record decision');
 
@@ -198,7 +199,7 @@ describe('closing', () => {
 
   it('leaves the meeting open when the minutes cannot be stored', async () => {
     const { server } = await renderMeeting();
-    await fireEventAsync.changeText(screen.getByLabelText('Minutes'), 'Last words.');
+    await fillField('Minutes', 'Last words.');
     await pressButton('Close meeting');
 
     await pressButton('Close and lock voting');

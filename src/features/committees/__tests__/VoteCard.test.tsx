@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { AGENT, buildVote } from '../../../../tests/support/records';
 import type { VoteRecord } from '../../../shared/api';
 import { selectHasUnsentWork } from '../../../store';
@@ -18,7 +19,7 @@ function getVoteButton(name: string) {
 }
 
 async function enterComment(text: string) {
-  await fireEventAsync.changeText(screen.getByLabelText('Comment (optional)'), text);
+  await fillField('Comment (optional)', text);
 }
 
 describe('casting a vote', () => {
@@ -103,7 +104,7 @@ describe('the comment', () => {
     const { server } = await renderAgendaItem({ item: buildVotedItem({ choice: 'reject' }) });
     await enterComment(COMMENT);
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Send comment' }));
+    await pressButton('Send comment');
 
     expect(server.listRequestBodies(VOTE_ROUTE)).toMatchObject([{ choice: 'reject', comment: COMMENT }]);
   });
@@ -177,7 +178,7 @@ describe('the comment', () => {
     await receiveChanges({ agendaItems: [{ ...ITEM, status: 'withdrawn' }] });
     services.dialogs.isConfirmed = true;
 
-    await fireEventAsync.press(screen.getByRole('button', { name: 'Discard comment' }));
+    await pressButton('Discard comment');
 
     expect(selectHasUnsentWork(store.getState())).toBe(false);
   });

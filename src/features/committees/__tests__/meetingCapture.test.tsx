@@ -1,8 +1,9 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_PDF } from '../../../../tests/support/device/sampleFiles';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildMediaItem } from '../../../../tests/support/records';
 import { selectEntries } from '../../../store';
-import { MEETING, MEETING_PATH, pressButton, renderMeeting } from './meetingFixtures';
+import { MEETING, MEETING_PATH, renderMeeting } from './meetingFixtures';
 
 const MINUTES_ROUTE = `PATCH ${MEETING_PATH}`;
 
@@ -13,7 +14,7 @@ function advanceTime(durationMs: number): Promise<void> {
 }
 
 function typeMinutes(text: string): Promise<void> {
-  return fireEventAsync.changeText(screen.getByLabelText('Minutes'), text);
+  return fillField('Minutes', text);
 }
 
 describe('minutes', () => {

@@ -1,4 +1,3 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
 import type { RecordLists } from '../../../../tests/support/FakeServer';
 import {
   buildAgendaItem,
@@ -23,8 +22,4 @@ export function renderMeeting(
     { committeeId: MEETING.id },
     { user: SECRETARY, records: { committees: [MEETING], agendaItems: [ITEM], ...records }, ...options },
   );
-}
-
-export function pressButton(name: string | RegExp): Promise<void> {
-  return fireEventAsync.press(screen.getByRole('button', { name }));
 }

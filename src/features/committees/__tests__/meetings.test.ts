@@ -1,19 +1,16 @@
 import { createSignedInStore } from '../../../../tests/support/createSignedInStore';
-import { buildAgendaItem, buildCommittee, buildLead, VOTER } from '../../../../tests/support/records';
-import type { AgendaItemRecord, CommitteeRecord, VoteRecord } from '../../../shared/api';
+import {
+  buildAgendaItem,
+  buildCommittee,
+  buildLead,
+  buildVote,
+  VOTER,
+} from '../../../../tests/support/records';
+import type { AgendaItemRecord, CommitteeRecord } from '../../../shared/api';
 import { selectAgenda, selectItemsAwaitingVote } from '../model/agenda';
 import { selectNextMeeting, suggestMeetingDate } from '../model/meetings';
 
 const NOW = new Date('2027-01-08T15:00:00-03:00');
-const OWN_VOTE: VoteRecord = {
-  id: 'vote',
-  agendaItemId: 'item',
-  userId: VOTER.id,
-  choice: 'approve',
-  comment: null,
-  conflictOfInterest: false,
-  castAt: NOW.toISOString(),
-};
 
 function buildMeetings(localTimes: string[]): CommitteeRecord[] {
   return localTimes.map((localTime) => buildCommittee({ scheduledAt: `${localTime}:00-03:00` }));
@@ -51,7 +48,7 @@ test.each([
 
 test.each<[number, string, Partial<CommitteeRecord>, Partial<AgendaItemRecord>]>([
   [1, 'it is open and the user attends', {}, {}],
-  [0, 'the user has voted', {}, { votes: [OWN_VOTE] }],
+  [0, 'the user has voted', {}, { votes: [buildVote()] }],
   [0, 'it is decided', {}, { status: 'decided' }],
   [0, 'the user is absent', { attendeeIds: [] }, {}],
   [0, 'the meeting has not started', { status: 'scheduled' }, {}],

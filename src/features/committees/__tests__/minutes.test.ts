@@ -80,9 +80,9 @@ describe('typed minutes', () => {
     const { store, typeText, sendDraft } = await createMeetingStore();
     typeText('Min');
 
-    const sending = sendDraft();
+    const sendPromise = sendDraft();
     typeText('Mine');
-    await sending;
+    await sendPromise;
 
     expect(selectUnsentMinutes(store.getState(), MEETING.id)).toBe('Mine');
   });

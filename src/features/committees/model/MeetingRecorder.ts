@@ -11,7 +11,7 @@ const POLL_INTERVAL_MS = 200;
 const MAX_PART_DURATION_MS = 10 * 60_000;
 const SILENT_LEVELS: readonly number[] = Array(12).fill(0);
 
-/** Every status except `recording` says why the microphone is off. */
+/** Every status except `recording` is a reason for the microphone being off. */
 export type RecordingStatus = 'idle' | 'recording' | 'interrupted' | 'denied' | 'failed' | 'meetingClosed';
 
 export interface RecorderState {
@@ -52,7 +52,7 @@ export class MeetingRecorder {
   };
 
   /**
-   * Queues the parts that an earlier session left behind. The returned function ends this session:
+   * Queues the part drafts of an earlier session. The returned function ends this session:
    * it finalizes the current part and leaves its draft for the user's next one.
    */
   beginSession(): Unsubscribe {
@@ -140,7 +140,7 @@ export class MeetingRecorder {
     } else if (!selectIsSecretary(this.store.getState())) {
       await this.endRecording('idle');
     } else if (!isRecording) {
-      // Resuming is left to the user: Stop in Android's notification looks the same as a call.
+      // Resuming is manual, because Stop in Android's notification is indistinguishable from a call.
       await this.endRecording('interrupted');
     } else if (durationMs >= MAX_PART_DURATION_MS && this.isForeground) {
       // Neither platform lets an app in the background start the microphone.

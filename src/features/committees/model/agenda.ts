@@ -12,7 +12,7 @@ import {
 import { sendOnlineWrite, syncRecords } from '../../../sync';
 import { getVoteRestriction } from './voting';
 
-/** Leaves out withdrawn items. */
+/** Excludes withdrawn items. */
 export interface AgendaSummary {
   itemCount: number;
   scoredCount: number;
@@ -22,7 +22,7 @@ export interface AgendaSummary {
   approvedAmount: number;
 }
 
-/** The server refreshes an item's copy of the name only at the freeze, so until then the lead's is newer. */
+/** The server updates `item.companyName` only when it sets `frozenAt`, so `lead.companyName` can be newer. */
 const applyLeadName = weakMapMemoize((item: AgendaItemRecord, lead: LeadRecord | undefined) =>
   lead && item.status === 'open' && item.frozenAt === null
     ? { ...item, companyName: lead.companyName }

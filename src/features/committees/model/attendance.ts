@@ -33,7 +33,7 @@ export function applyAttendanceChange(attendeeIds: string[], change: AttendanceC
   return change.isPresent ? [...otherIds, change.userId] : otherIds;
 }
 
-/** If another secretary has just changed the list, applies `change` to theirs. */
+/** After a `version_conflict`, applies `change` to the server's current `attendeeIds` and retries once. */
 export function saveAttendanceChange(committeeId: string, change: AttendanceChange): AppThunk {
   return async (dispatch, getState) => {
     const sendChange = ({ version, attendeeIds }: CommitteeRecord) =>

@@ -12,7 +12,7 @@ import { sendOnlineWrite } from '../../../sync';
 
 export const MAX_COMMENT_LENGTH = 1000;
 
-// Shorter than the default, because the meeting is waiting for the result.
+// Shorter than the default timeout, so that a vote can be retried before the item is decided.
 const VOTE_TIMEOUT_MS = 10_000;
 
 function buildDraftKey(itemId: string): string {

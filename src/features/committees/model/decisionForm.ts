@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { AgendaItemRecord, Decision, DecisionInput, Quorum, Tally } from '../../../shared/api';
+import { buildTextSchema, formatAmount, MAX_AMOUNT_CENTS } from '../../../shared/lib';
 import { findJustificationCause } from './decisions';
 import { parseMonthlyRate, parseTermMonths, parseValidUntil } from './termsParsing';
 
-const MAX_AMOUNT_CENTS = 1_000_000_000_00;
 const MAX_TEXT_LENGTH = 1000;
 
 type Translate = TFunction<'meeting'>;
@@ -47,7 +47,7 @@ export function buildDecisionSchema(
 ): z.ZodType<DecisionInput, DecisionFormValues> {
   const buildJustificationSchema = (decision: Decision) =>
     findJustificationCause(decision, tally, quorum)
-      ? buildTextSchema(t).min(1, t('decision.errors.justificationRequired'))
+      ? buildTextSchema(MAX_TEXT_LENGTH).min(1, t('decision.errors.justificationRequired'))
       : z.string().transform(() => null);
 
   return z
@@ -64,10 +64,10 @@ export function buildDecisionSchema(
           }),
           z.object({
             decision: z.literal('rejected'),
-            reason: buildTextSchema(t).min(1, t('decision.errors.reasonRequired')),
+            reason: buildTextSchema(MAX_TEXT_LENGTH).min(1, t('decision.errors.reasonRequired')),
             justification: buildJustificationSchema('rejected'),
           }),
-          z.object({ decision: z.literal('postponed'), reason: buildTextSchema(t) }),
+          z.object({ decision: z.literal('postponed'), reason: buildTextSchema(MAX_TEXT_LENGTH) }),
         ],
         t('decision.errors.decisionRequired'),
       ),
@@ -75,21 +75,17 @@ export function buildDecisionSchema(
 }
 
 function buildTermsSchema(t: Translate) {
-  const amountMessage = t('decision.errors.amount');
+  const amountMessage = t('decision.errors.amount', { maxAmount: formatAmount(MAX_AMOUNT_CENTS) });
   return z
     .object({
       approvedAmount: z.number(amountMessage).positive(amountMessage).max(MAX_AMOUNT_CENTS, amountMessage),
       monthlyRate: buildOptionalSchema(parseMonthlyRate, t('decision.errors.monthlyRate')),
       termMonths: buildOptionalSchema(parseTermMonths, t('decision.errors.termMonths')),
       validUntil: buildOptionalSchema(parseValidUntil, t('decision.errors.validUntil')),
-      guarantees: buildTextSchema(t),
-      conditions: buildTextSchema(t),
+      guarantees: buildTextSchema(MAX_TEXT_LENGTH),
+      conditions: buildTextSchema(MAX_TEXT_LENGTH),
     })
     .transform(({ monthlyRate, ...terms }) => ({ ...terms, monthlyRateBasisPoints: monthlyRate }));
-}
-
-function buildTextSchema(t: Translate) {
-  return z.string().trim().max(MAX_TEXT_LENGTH, t('decision.errors.textTooLong'));
 }
 
 /** Outputs null for blank text, and reports `message` for any other text that `parseText` refuses. */

@@ -2,7 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AgendaItemRecord, MediaItemRecord, VisitRecord } from '../../../shared/api';
 import {
   selectLeadAgendaItems,
-  selectLeadsById,
   selectLeadVisits,
   selectMediaItemsById,
   selectParentMediaItems,
@@ -30,12 +29,6 @@ export function getLateChange(visit: VisitRecord, frozenAt: string | null): Late
 
 export function describeVisitLocation({ address, lat, lng }: VisitRecord): string | null {
   return address || (lat !== null && lng !== null ? formatCoordinates({ lat, lng }) : null);
-}
-
-/** The lead can still be renamed, and the server copies its name to `item` only at the freeze. */
-export function selectCompanyName(state: RootState, item: AgendaItemRecord): string {
-  const lead = selectLeadsById(state).get(item.leadId);
-  return lead && item.frozenAt === null ? lead.companyName : item.companyName;
 }
 
 export const selectVisitsNewestFirst = createSelector([selectLeadVisits], (visits) =>

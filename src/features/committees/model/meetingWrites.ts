@@ -27,7 +27,7 @@ export function cancelMeeting(committeeId: string): MeetingWrite {
   return sendOnlineWrite('committees', buildRequest('post', '/committees/{committee_id}/cancel', { path }));
 }
 
-/** A closed meeting accepts no minutes, and only the uploads that this request announces. */
+/** After this request, the server refuses minutes and any upload that is not in `pendingMediaIds`. */
 export function closeMeeting(committeeId: string, recorder: MeetingRecorder): MeetingWrite {
   return async (dispatch, getState) => {
     await dispatch(flushMinutes(committeeId));

@@ -5,7 +5,7 @@ import { selectCommitteesById, type RootState } from '../../../store';
 
 const DEFAULT_START_HOUR = 10;
 
-/** The meeting as the server last sent it, without the minutes that wait in the outbox. */
+/** The meeting as the server last sent it, without the minutes queued in the outbox. */
 export function selectConfirmedMeeting(state: RootState, committeeId: string): CommitteeRecord | undefined {
   return state.records.collections.committees.get(committeeId);
 }

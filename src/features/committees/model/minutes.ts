@@ -34,7 +34,7 @@ interface MinutesDraft {
 export const selectMinutesDrafts = createDraftsSelector<MinutesDraft>(DRAFT_KEY_PREFIX);
 
 function selectMinutesDraft(state: RootState, committeeId: string): MinutesDraft | undefined {
-  return selectDraft(state, getDraftKey(committeeId));
+  return selectDraft(state, buildDraftKey(committeeId));
 }
 
 /** The user's latest text, if the server has not stored it. */
@@ -64,7 +64,7 @@ export function selectMinutesRefusal(state: RootState, committeeId: string): Err
   return selectMinutesEntries(state, committeeId).find((entry) => !isInEffect(entry))?.lastError ?? null;
 }
 
-/** Leaves out a draft that is too long, or that follows a refusal which waits for the user. */
+/** Excludes a draft longer than `MAX_MINUTES_LENGTH`, and one whose meeting has a refused outbox entry. */
 export function selectQueueableDrafts(state: RootState): MinutesDraft[] {
   return selectMinutesDrafts(state).filter(
     ({ committeeId, text }) => text.length <= MAX_MINUTES_LENGTH && !selectMinutesRefusal(state, committeeId),
@@ -99,7 +99,7 @@ export function queueMinutes(committeeId: string): AppThunk {
     if (latestDraft && latestDraft.text !== draft.text) {
       dispatch(writeDraft({ ...latestDraft, baseText: draft.text, baseVersion: version }));
     } else {
-      dispatch(draftRemoved({ key: getDraftKey(committeeId) }));
+      dispatch(draftRemoved({ key: buildDraftKey(committeeId) }));
     }
   };
 }
@@ -127,7 +127,7 @@ export function resolveMinutesConflict(reviewedCommittee: CommitteeRecord, text:
 
 export function discardUnsentMinutes(committeeId: string): AppThunk {
   return (dispatch) => {
-    dispatch(draftRemoved({ key: getDraftKey(committeeId) }));
+    dispatch(draftRemoved({ key: buildDraftKey(committeeId) }));
     return dispatch(discardMinutesEntries(committeeId));
   };
 }
@@ -166,9 +166,9 @@ function buildDraft(committee: CommitteeRecord, text: string): MinutesDraft {
 }
 
 function writeDraft(draft: MinutesDraft) {
-  return draftChanged({ key: getDraftKey(draft.committeeId), value: draft });
+  return draftChanged({ key: buildDraftKey(draft.committeeId), value: draft });
 }
 
-function getDraftKey(committeeId: string): string {
+function buildDraftKey(committeeId: string): string {
   return DRAFT_KEY_PREFIX + committeeId;
 }

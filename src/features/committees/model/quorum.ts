@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { CommitteeRecord, Quorum } from '../../../shared/api';
 import { selectOrganization, selectUsersById, type RootState } from '../../../store';
 
-/** Mirrors the server's rule, so that the quorum follows attendance before the server has answered. */
+/** Duplicates the server's rule, so that `attendeeIds` can include changes that are still in flight. */
 const selectAttendanceQuorum = createSelector(
   [selectUsersById, selectOrganization, (_state: RootState, attendeeIds: string[]) => attendeeIds],
   (usersById, organization, attendeeIds): Quorum => {

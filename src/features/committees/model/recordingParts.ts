@@ -41,7 +41,7 @@ export function startPart(committeeId: string): AppThunk<Promise<RecordingPart>>
       durationSec: null,
     };
     try {
-      dispatch(draftChanged({ key: getDraftKey(part.storageName), value: draft }));
+      dispatch(draftChanged({ key: buildDraftKey(part.storageName), value: draft }));
       await dispatch(flushDrafts());
       audioRecorder.startPart();
       return part;
@@ -56,7 +56,7 @@ export function startPart(committeeId: string): AppThunk<Promise<RecordingPart>>
 export function stopPart(part: RecordingPart): AppThunk {
   return async (dispatch, getState, { services: { audioRecorder } }) => {
     await audioRecorder.stopPart();
-    const key = getDraftKey(part.storageName);
+    const key = buildDraftKey(part.storageName);
     const draft = selectDraft<PartDraft>(getState(), key);
     // Signing out clears the drafts while the recorder is stopping.
     if (draft) {
@@ -86,14 +86,14 @@ function queuePart(draft: PartDraft): AppThunk {
     if (!selectMediaItemsById(getState()).has(draft.mediaId)) {
       await dispatch(saveChanges([buildUploadChange(draft, sizeBytes)]));
     }
-    dispatch(draftRemoved({ key: getDraftKey(draft.storageName) }));
+    dispatch(draftRemoved({ key: buildDraftKey(draft.storageName) }));
   };
 }
 
 function discardPart(storageName: string): AppThunk {
   return async (dispatch, _getState, { services: { fileStore } }) => {
     await fileStore.deleteFile(storageName);
-    dispatch(draftRemoved({ key: getDraftKey(storageName) }));
+    dispatch(draftRemoved({ key: buildDraftKey(storageName) }));
   };
 }
 
@@ -119,6 +119,6 @@ function buildUploadChange(draft: PartDraft, sizeBytes: number): Change {
   };
 }
 
-function getDraftKey(storageName: string): string {
+function buildDraftKey(storageName: string): string {
   return DRAFT_KEY_PREFIX + storageName;
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../shared/navigation';
 import { MissingRecordScreen } from '../../../shared/ui';
-import { selectAgendaItemsById, selectCommitteesById, useAppSelector } from '../../../store';
+import { selectCommitteesById, useAppSelector } from '../../../store';
 import { LeadDocuments } from '../../documents';
 import { FinancialAnalysis, RiskAnalysis } from '../../scoring';
 import { ClientSection } from '../components/dossier/ClientSection';
@@ -11,10 +11,11 @@ import { DossierFooter } from '../components/dossier/DossierFooter';
 import { DossierLayout } from '../components/dossier/DossierLayout';
 import { DossierTopBar } from '../components/dossier/DossierTopBar';
 import { PhotosSection } from '../components/dossier/PhotosSection';
+import { selectAgendaItem } from '../model/agenda';
 
 export function AgendaItemScreen({ route }: ScreenProps<'AgendaItem'>): ReactNode {
   const { t } = useTranslation('agendaItem');
-  const item = useAppSelector((state) => selectAgendaItemsById(state).get(route.params.itemId));
+  const item = useAppSelector((state) => selectAgendaItem(state, route.params.itemId));
   const committee = useAppSelector((state) => item && selectCommitteesById(state).get(item.committeeId));
 
   if (!item || !committee) {

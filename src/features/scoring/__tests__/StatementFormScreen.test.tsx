@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildLead, buildStatement } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { selectEntries } from '../../../store';
@@ -25,18 +26,10 @@ function renderForm(fiscalYear?: number) {
   return renderScreen('StatementForm', { leadId: LEAD.id, fiscalYear }, { records, isOffline: true });
 }
 
-async function enterText(label: string, text: string) {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
-}
-
 async function fillForm(overrides: Partial<typeof TEXTS_BY_LABEL> = {}) {
   for (const [label, text] of Object.entries({ ...TEXTS_BY_LABEL, ...overrides })) {
-    await enterText(label, text);
+    await fillField(label, text);
   }
-}
-
-async function pressSave() {
-  await fireEventAsync.press(screen.getByRole('button', { name: 'Save statement' }));
 }
 
 describe('a new statement', () => {
@@ -44,7 +37,7 @@ describe('a new statement', () => {
     const { store } = await renderForm();
     await fillForm();
 
-    await pressSave();
+    await pressButton('Save statement');
 
     const expectedPayload = {
       leadId: LEAD.id,
@@ -64,7 +57,7 @@ describe('a new statement', () => {
     await fillForm();
 
     await fireEventAsync.press(screen.getByRole('checkbox', { name: 'Negative: Net profit or loss' }));
-    await pressSave();
+    await pressButton('Save statement');
 
     expect(selectEntries(store.getState())).toMatchObject([{ payload: { netProfit: -410_000_00 } }]);
   });
@@ -73,7 +66,7 @@ describe('a new statement', () => {
     await renderForm();
     await fillForm({ 'Total assets': '100' });
 
-    await pressSave();
+    await pressButton('Save statement');
 
     expect(screen.getByText('Current assets cannot exceed total assets.')).toBeOnTheScreen();
   });
@@ -81,9 +74,9 @@ describe('a new statement', () => {
   it('clears that message when the total is corrected', async () => {
     await renderForm();
     await fillForm({ 'Total assets': '100' });
-    await pressSave();
+    await pressButton('Save statement');
 
-    await enterText('Total assets', '9.000.000');
+    await fillField('Total assets', '9.000.000');
 
     expect(screen.queryByText('Current assets cannot exceed total assets.')).toBeNull();
   });
@@ -101,7 +94,7 @@ describe('a new statement', () => {
     services.dialogs.isConfirmed = true;
     await fillForm({ 'Fiscal year': '2023' });
 
-    await pressSave();
+    await pressButton('Save statement');
 
     expect(selectEntries(store.getState())).toMatchObject([
       { recordId: STATEMENT.id, payload: { version: 3 } },
@@ -113,7 +106,7 @@ describe('a new statement', () => {
     services.dialogs.isConfirmed = false;
     await fillForm({ 'Fiscal year': '2023' });
 
-    await pressSave();
+    await pressButton('Save statement');
 
     expect(selectEntries(store.getState())).toEqual([]);
   });
@@ -124,7 +117,7 @@ describe('a new statement', () => {
       { leadId: LEAD.id },
       { records: { leads: [LEAD] } },
     );
-    await enterText('Net sales', '1500');
+    await fillField('Net sales', '1500');
 
     await receiveChanges({ deletions: [{ collection: 'leads', id: LEAD.id }] });
 
@@ -144,9 +137,9 @@ describe('a correction', () => {
     const { store, services, receiveChanges } = await renderForm(2023);
     await act(async () => services.networkMonitor.setOnline(true));
     await receiveChanges({ financialStatements: [{ ...STATEMENT, version: 4 }] });
-    await enterText('Net sales', '1500');
+    await fillField('Net sales', '1500');
 
-    await pressSave();
+    await pressButton('Save statement');
 
     expect(selectEntries(store.getState())).toMatchObject([
       { recordId: STATEMENT.id, payload: { version: 3 } },
@@ -157,8 +150,8 @@ describe('a correction', () => {
 describe('reviewing a conflicting correction', () => {
   async function renderReview() {
     const { store, server, services, navigation } = await renderForm(2023);
-    await enterText('Net sales', '1500');
-    await pressSave();
+    await fillField('Net sales', '1500');
+    await pressButton('Save statement');
     const currentRecord = { ...STATEMENT, netSales: 2000_00, version: 4, changeSequence: 100 };
     server.setError(`PUT /leads/${LEAD.id}/financial-statements/2023`, 409, {
       code: 'version_conflict',
@@ -184,7 +177,7 @@ describe('reviewing a conflicting correction', () => {
   it('replaces the refused entry with one based on the current version', async () => {
     const store = await renderReview();
 
-    await pressSave();
+    await pressButton('Save statement');
 
     expect(selectEntries(store.getState())).toMatchObject([
       { status: 'pending', payload: { version: 4, netSales: 1500_00 } },

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { describeError, type FinancialStatementRecord } from '../../../shared/api';
+import type { FinancialStatementRecord } from '../../../shared/api';
 import { useDeviceServices } from '../../../shared/device';
 import { useStackNavigation, type StackRoutes } from '../../../shared/navigation';
-import { showToast, useConfirmation, useUnsavedChangesGuard } from '../../../shared/ui';
+import { showErrorToast, showToast, useConfirmation, useUnsavedChangesGuard } from '../../../shared/ui';
 import { useAppDispatch, useAppStore } from '../../../store';
 import { saveChanges } from '../../../sync';
 import { selectInitialFormState, selectStatementByYear } from '../model/selectors';
@@ -69,7 +69,7 @@ export function useStatementForm(
       showToast({ message: t('form.saved') });
       leaveScreen(() => navigation.goBack());
     } catch (error) {
-      showToast({ message: describeError(error), tone: 'negative' });
+      showErrorToast(error);
     }
   }
 

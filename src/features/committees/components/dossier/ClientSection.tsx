@@ -15,7 +15,7 @@ import {
 import { selectLeadsById, useAppSelector, useUserName } from '../../../../store';
 import { formatDocumentNumber, formatPhoneNumber } from '../../../leads';
 import { RISK_BAND_TONES } from '../../../scoring';
-import { selectCompanyName, selectEarlierDecisions } from '../../model/dossier';
+import { selectEarlierDecisions } from '../../model/dossier';
 import { getItemStatus } from '../../model/voting';
 import { DecisionSummary } from '../voting/DecisionSummary';
 import { VisitFindings } from './VisitFindings';
@@ -34,8 +34,7 @@ export function ClientSection({ item }: { item: AgendaItemRecord }): ReactNode {
 
 function RequestSummary({ item }: { item: AgendaItemRecord }): ReactNode {
   const { t } = useTranslation(['agendaItem', 'leads', 'scoring']);
-  const companyName = useAppSelector((state) => selectCompanyName(state, item));
-  const { score, riskBand } = item;
+  const { companyName, score, riskBand } = item;
   const scoreFigure: SummaryFigure = riskBand
     ? {
         label: t(`scoring:riskBands.${riskBand}`),

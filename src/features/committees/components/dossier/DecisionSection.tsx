@@ -16,7 +16,7 @@ interface DecisionSectionProps {
 }
 
 export function DecisionSection({ item, committee }: DecisionSectionProps): ReactNode {
-  const { t } = useTranslation('agendaItem');
+  const { t } = useTranslation('meeting');
   const reopenItem = useReopenItem();
   const isSecretary = useAppSelector(selectIsSecretary);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -32,7 +32,7 @@ export function DecisionSection({ item, committee }: DecisionSectionProps): Reac
               isCompact
               variant="tinted"
               icon="rotate-ccw"
-              label={t('outcome.reopen')}
+              label={t('reopen.action')}
               onPress={() => reopenItem(item)}
             />
           )}
@@ -41,7 +41,7 @@ export function DecisionSection({ item, committee }: DecisionSectionProps): Reac
       <VoteCard item={item} committee={committee} />
       {committee.startedAt !== null && <TallyCard item={item} committee={committee} />}
       {canDecide && item.status === 'open' && (
-        <Button icon="edit-3" label={t('outcome.record')} onPress={() => setIsSheetVisible(true)} />
+        <Button icon="edit-3" label={t('decision.submit')} onPress={() => setIsSheetVisible(true)} />
       )}
       {isSecretary && (
         <DecisionSheet itemId={item.id} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />

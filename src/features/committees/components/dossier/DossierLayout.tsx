@@ -8,7 +8,7 @@ import { useForceSync } from '../../../../sync';
 import { useSectionScroll } from '../../hooks/useSectionScroll';
 import { SECTION_KEYS, type SectionKey } from '../../model/sections';
 
-// Keeps the vote buttons under the user's finger when a live update resizes a section above them.
+// Keeps the visible content stationary when a live update resizes a section above it.
 const SCROLL_ANCHOR = { minIndexForVisible: 0 };
 
 interface DossierLayoutProps {

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { AgendaItemRecord } from '../../../../shared/api';
 import { formatWholeAmount } from '../../../../shared/lib';
 import { IconButton, TopBar } from '../../../../shared/ui';
-import { useAppSelector } from '../../../../store';
 import { useAgendaNavigation } from '../../hooks/useAgendaNavigation';
-import { selectCompanyName } from '../../model/dossier';
 
 export function DossierTopBar({ item }: { item: AgendaItemRecord }): ReactNode {
   const { t } = useTranslation(['agendaItem', 'leads']);
   const { position, itemCount, openNextItem } = useAgendaNavigation(item);
-  const companyName = useAppSelector((state) => selectCompanyName(state, item));
   const subtitleParts = [
     t('position', { position, total: itemCount }),
     t(`leads:products.${item.product}`),
@@ -18,7 +15,7 @@ export function DossierTopBar({ item }: { item: AgendaItemRecord }): ReactNode {
   ];
   return (
     <TopBar
-      title={companyName}
+      title={item.companyName}
       subtitle={subtitleParts.join(' · ')}
       actions={
         openNextItem && <IconButton icon="skip-forward" label={t('skipToNextItem')} onPress={openNextItem} />

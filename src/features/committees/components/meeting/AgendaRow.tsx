@@ -44,7 +44,7 @@ function describeFigures(
 ): string {
   const amount = formatWholeAmount(terms?.approvedAmount ?? requestedAmount);
   if (terms && terms.monthlyRateBasisPoints !== null) {
-    return `${amount} · ${t('agenda.monthlyRate', { rate: formatBasisPoints(terms.monthlyRateBasisPoints) })}`;
+    return `${amount} · ${t('terms.monthlyRateValue', { rate: formatBasisPoints(terms.monthlyRateBasisPoints) })}`;
   }
   return `${amount} · ${score === null ? t('agenda.pendingEvaluation') : t('agenda.score', { score })}`;
 }

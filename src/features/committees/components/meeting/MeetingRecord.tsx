@@ -26,7 +26,7 @@ export function MeetingRecord({ committee, isEditable }: MeetingRecordProps): Re
   const canReadDeliberations = useAppSelector(selectCanReadDeliberations);
   const { id, closedAt } = committee;
   const hasRefusedMinutes = useAppSelector((state) => selectMinutesRefusal(state, id) !== null);
-  // A user who arrives to review refused minutes sees them at once. Nothing moves after that.
+  // Fixed at mount, because reordering the sections later would unmount the focused editor.
   const [showsMinutesFirst] = useState(hasRefusedMinutes);
   const minutesSection = <MinutesSection committee={committee} isEditable={isEditable} />;
   const attendanceCard = <AttendanceCard committee={committee} isEditable={isEditable} />;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CommitteeRecord } from '../../../../shared/api';
-import { formatTime } from '../../../../shared/lib';
+import { formatNumber, formatTime } from '../../../../shared/lib';
 import { Badge, Card, SectionTitle, TextField } from '../../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../../store';
 import { SYNC_STATE_STYLES } from '../../../../sync';
@@ -28,7 +28,11 @@ export function MinutesEditor({ committee }: { committee: CommitteeRecord }): Re
         label={t('minutes.title')}
         isLabelHidden
         placeholder={t('minutes.placeholder')}
-        error={text.length > MAX_MINUTES_LENGTH ? t('minutes.tooLong') : undefined}
+        error={
+          text.length > MAX_MINUTES_LENGTH
+            ? t('minutes.tooLong', { maxLength: formatNumber(MAX_MINUTES_LENGTH) })
+            : undefined
+        }
         multiline
         value={text}
         onChangeText={(editedText) => dispatch(editMinutes(committee, editedText))}

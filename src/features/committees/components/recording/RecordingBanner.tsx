@@ -7,14 +7,14 @@ import { useAppSelector } from '../../../../store';
 import { useRecorderState } from '../../hooks/useMeetingRecorder';
 import { selectConfirmedMeeting } from '../../model/meetings';
 
-/** Leads back to the meeting while it is being recorded, or after its recording stopped unexpectedly. */
+/** Links to the meeting while it is being recorded, and after its recording is interrupted or fails. */
 export function RecordingBanner(): ReactNode {
   const status = useRecorderState((state) => state.status);
   const committeeId = useRecorderState((state) => state.committeeId);
-  const isNoteworthy = status === 'recording' || status === 'interrupted' || status === 'failed';
+  const isVisible = status === 'recording' || status === 'interrupted' || status === 'failed';
   return (
     committeeId !== null &&
-    isNoteworthy && <MeetingLink committeeId={committeeId} isRecording={status === 'recording'} />
+    isVisible && <MeetingLink committeeId={committeeId} isRecording={status === 'recording'} />
   );
 }
 

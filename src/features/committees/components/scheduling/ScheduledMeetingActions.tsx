@@ -21,7 +21,7 @@ export function ScheduledMeetingActions({ committee }: { committee: CommitteeRec
     setIsRescheduling(true);
   }
 
-  // Only the first attempt can conflict: by the second, the user has been told of the other change.
+  // Only the first attempt sends `openedVersion`; a retry follows the conflict message and overwrites.
   function saveDate(date: Date): Promise<unknown> {
     const version = openedVersion.current ?? committee.version;
     openedVersion.current = null;

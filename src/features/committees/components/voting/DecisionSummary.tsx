@@ -14,19 +14,17 @@ interface DecisionSummaryProps {
 
 /** Rows for a `Card` or a sheet, which supplies the gap between them. */
 export function DecisionSummary({ item, title }: DecisionSummaryProps): ReactNode {
-  const { t } = useTranslation('agendaItem');
+  const { t } = useTranslation('meeting', { keyPrefix: 'decision' });
   return (
     <>
       <SectionTitle
         variant="card"
-        title={title ?? t('outcome.title')}
+        title={title ?? t('outcome')}
         trailing={<AgendaItemStatusBadge item={item} />}
       />
       {item.terms && <TermsRows terms={item.terms} />}
-      {!!item.reason && <DetailParagraph label={t('outcome.reason')} value={item.reason} />}
-      {!!item.justification && (
-        <DetailParagraph label={t('outcome.justification')} value={item.justification} />
-      )}
+      {!!item.reason && <DetailParagraph label={t('reason')} value={item.reason} />}
+      {!!item.justification && <DetailParagraph label={t('justification')} value={item.justification} />}
       {!!item.decidedAt && !!item.decidedBy && (
         <DecisionAttribution decidedBy={item.decidedBy} decidedAt={item.decidedAt} />
       )}
@@ -35,17 +33,17 @@ export function DecisionSummary({ item, title }: DecisionSummaryProps): ReactNod
 }
 
 function DecisionAttribution({ decidedBy, decidedAt }: { decidedBy: string; decidedAt: string }): ReactNode {
-  const { t } = useTranslation('agendaItem');
+  const { t } = useTranslation('meeting', { keyPrefix: 'decision' });
   const name = useUserName(decidedBy);
   return (
     <AppText variant="secondary" tone="muted">
-      {t('outcome.recordedBy', { name, date: formatDate(decidedAt), time: formatTime(decidedAt) })}
+      {t('recordedBy', { name, date: formatDate(decidedAt), time: formatTime(decidedAt) })}
     </AppText>
   );
 }
 
 function TermsRows({ terms }: { terms: Terms }): ReactNode {
-  const { t } = useTranslation('agendaItem', { keyPrefix: 'outcome' });
+  const { t } = useTranslation('meeting', { keyPrefix: 'terms' });
   const { approvedAmount, monthlyRateBasisPoints, termMonths, validUntil, guarantees, conditions } = terms;
   return (
     <>

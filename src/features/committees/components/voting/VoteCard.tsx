@@ -8,7 +8,7 @@ import {
 } from '../../../../shared/api';
 import { formatTime } from '../../../../shared/lib';
 import { Badge, Button, Card, CheckboxRow, Notice, SectionTitle } from '../../../../shared/ui';
-import { selectCurrentUser, useAppSelector } from '../../../../store';
+import { selectCanSendRequests, selectCurrentUser, useAppSelector } from '../../../../store';
 import { useVoteComment } from '../../hooks/useVoteComment';
 import { useVoteSubmission } from '../../hooks/useVoteSubmission';
 import { getVoteRestriction, listPermittedChoices, selectOwnVote } from '../../model/voting';
@@ -27,7 +27,7 @@ export function VoteCard({ item, committee }: VoteCardProps): ReactNode {
     getVoteRestriction(selectCurrentUser(state), committee, item),
   );
   const ownVote = useAppSelector((state) => selectOwnVote(state, item));
-  const isOnline = useAppSelector((state) => state.syncStatus.isOnline);
+  const isOnline = useAppSelector(selectCanSendRequests);
   const comment = useVoteComment(item.id, ownVote?.comment ?? '');
   const { pendingChoice, error, submitVote } = useVoteSubmission(item, ownVote);
 
