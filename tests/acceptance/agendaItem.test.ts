@@ -58,7 +58,10 @@ test('tapping Risk in the section menu scrolls to the score, criteria and method
   await pressControl('tab', 'Risk');
 
   const riskSection = within(screen.getByTestId('risk-section'));
-  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 3 * SECTION_HEIGHT, animated: true });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({
+    y: 3 * SECTION_HEIGHT + 1,
+    animated: true,
+  });
   expect(riskSection.getByLabelText(/^Score \d+ of 1000$/)).toBeOnTheScreen();
   expect(riskSection.getAllByText(/^AI · weight/)).toHaveLength(6);
   expect(riskSection.getByText('Methodology')).toBeOnTheScreen();

@@ -20,7 +20,7 @@ test('tapping Risk scrolls to the section with the score, criteria and methodolo
   await expectSectionAtTop(page, 'risk');
   await expect(riskSection.getByRole('img', { name: /^Score \d+ of 1000$/ })).toBeInViewport();
   await expect(riskSection.getByText(/^AI · weight/).first()).toBeInViewport();
-  await expect(riskSection.getByRole('heading', { name: 'Methodology' })).toBeVisible();
+  await expect(riskSection.getByRole('heading', { name: 'Methodology' })).toBeInViewport();
 });
 
 test('the last section reaches the top of a viewport taller than its content', async ({ page }) => {

@@ -53,6 +53,7 @@ test('a lead goes from prospect to a win recorded in the minutes', async ({ brow
     await clickButton(voterPage, new RegExp(COMPANY_NAME));
     await voterPage.getByRole('tab', { name: 'Decision' }).click();
     await voterPage.getByRole('radio', { name: 'Approve' }).click();
+    await clickButton(voterPage, 'Confirm');
 
     await expect(secretaryPage.getByRole('img', { name: '1 approve, 0 reject, 0 abstain' })).toBeVisible();
   });

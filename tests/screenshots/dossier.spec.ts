@@ -42,6 +42,14 @@ test('dossier sections', async ({ page, t, captureScreen }) => {
     await captureScreen(`agenda-item-${key}`);
   }
 
+  await page.getByRole('radio', { name: t('agendaItem:vote.choices.approve') }).click();
+  await captureScreen('agenda-item-vote-confirmation');
+
+  await page.getByRole('button', { name: t('cancel') }).click();
+  await page.getByRole('button', { name: t('scoring:methodology.showAll') }).click();
+  await selectSection(page, t, 'risk');
+  await captureScreen('agenda-item-methodology');
+
   await page.getByRole('button', { name: t('scoring:table.showFigures') }).click();
   await page.getByText(t('scoring:table.hideFigures')).evaluate((element) => element.scrollIntoView());
   await captureScreen('agenda-item-figures');

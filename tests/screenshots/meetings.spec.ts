@@ -119,6 +119,7 @@ test('deciding and closing', async ({ page, t, captureScreen }) => {
 
   await page.getByRole('radio', { name: t('meeting:decision.choices.approved') }).click();
   await page.getByLabel(t('meeting:decision.justification')).fill('Voto de qualidade da presidência.');
+  await page.getByLabel(t('meeting:terms.approvedAmount')).fill('1200000');
   await page.getByLabel(t('meeting:terms.monthlyRate')).fill('1,85');
   await page.getByLabel(t('meeting:terms.termMonths')).fill('0');
   await page.getByLabel(t('meeting:terms.validUntil')).pressSequentially('31122099');
@@ -183,6 +184,6 @@ test('a denied microphone and conflicting minutes', async ({ page, t, captureScr
   await page.getByRole('textbox').fill('Quórum confirmado. O item 1 foi aprovado com limite menor.');
   await page.getByText(t('meeting:unsentMinutes.conflict')).waitFor();
   await page.getByText(t('errors:version_conflict')).waitFor({ state: 'hidden' });
-  await scrollToTop(page.getByText(t('meeting:unsentMinutes.conflict')));
+  await scrollToTop(page.getByRole('textbox'));
   await captureScreen('meeting-minutes-conflict');
 });

@@ -143,6 +143,27 @@ describe('decisions', () => {
     ]);
   });
 
+  it('warns when the approved amount exceeds the request', async () => {
+    await renderMeeting({ agendaItems });
+    await chooseDecision('Approve');
+
+    await fillField('Approved amount', '24000000');
+
+    expect(screen.getByText('This is R$ 21,600,000.00 more than the client requested.')).toBeOnTheScreen();
+  });
+
+  it("replaces the form with another secretary's decision", async () => {
+    const { receiveChanges } = await renderMeeting({ agendaItems });
+    await chooseDecision('Approve');
+
+    await receiveChanges({
+      agendaItems: [{ ...ITEM, status: 'decided', decision: 'rejected', reason: 'Too much debt.' }],
+    });
+
+    expect(screen.getByText('Too much debt.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Record decision' })).toBeNull();
+  });
+
   it('asks for a justification when an incoming vote ties the tally', async () => {
     const { receiveChanges } = await renderMeeting({ agendaItems });
     await chooseDecision('Approve');

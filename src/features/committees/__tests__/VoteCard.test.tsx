@@ -80,6 +80,30 @@ describe('casting a vote', () => {
   });
 });
 
+describe('the confirmation', () => {
+  it('names the choice, the client and the amount', async () => {
+    const { services } = await renderAgendaItem();
+
+    await fireEventAsync.press(getVoteButton('Reject'));
+
+    expect(services.dialogs.requests).toMatchObject([
+      {
+        title: 'Vote to reject?',
+        message: expect.stringMatching(/^Metalúrgica Serra Azul · R\$\s2,400,000.00/),
+      },
+    ]);
+  });
+
+  it('sends no vote when it is declined', async () => {
+    const { server, services } = await renderAgendaItem();
+    services.dialogs.isConfirmed = false;
+
+    await fireEventAsync.press(getVoteButton('Approve'));
+
+    expect(server.listRequestBodies(VOTE_ROUTE)).toEqual([]);
+  });
+});
+
 describe('a conflict of interest', () => {
   it('is sent as an abstention', async () => {
     const { server } = await renderAgendaItem();

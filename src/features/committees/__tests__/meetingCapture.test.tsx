@@ -2,7 +2,8 @@ import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { SAMPLE_PDF } from '../../../../tests/support/device/sampleFiles';
 import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildMediaItem } from '../../../../tests/support/records';
-import { selectEntries } from '../../../store';
+import { selectEntries, selectHasUnsentWork } from '../../../store';
+import { MAX_MINUTES_LENGTH } from '../model/minutes';
 import { MEETING, MEETING_PATH, renderMeeting } from './meetingFixtures';
 
 const MINUTES_ROUTE = `PATCH ${MEETING_PATH}`;
@@ -42,14 +43,23 @@ describe('minutes', () => {
     await renderConflict();
 
     expect(screen.getByText('Theirs')).toBeOnTheScreen();
-    expect(screen.getByText('Mine')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Minutes')).toHaveDisplayValue('Mine');
+  });
+
+  it('keep the text typed after a conflict arrives', async () => {
+    await renderConflict();
+    await typeMinutes('Mine, continued');
+
+    await pressButton('Keep both');
+
+    expect(screen.getByLabelText('Minutes')).toHaveProp('value', 'Theirs\n\nMine, continued');
   });
 
   it.each([
     ['Keep both', 'Theirs\n\nMine'],
     ['Keep mine', 'Mine'],
     ['Keep theirs', 'Theirs'],
-  ])('return to the editor after %j', async (buttonName, expected) => {
+  ])('are resolved by %j', async (buttonName, expected) => {
     await renderConflict();
 
     await pressButton(buttonName);
@@ -67,6 +77,16 @@ describe('minutes', () => {
 
     expect(screen.getByText(/Your last edit is not in the minutes/)).toBeOnTheScreen();
     expect(screen.getByText('Mine')).toBeOnTheScreen();
+  });
+
+  it('can be discarded when they are too long and the meeting has closed', async () => {
+    const { store, receiveChanges } = await renderMeeting();
+    await typeMinutes('x'.repeat(MAX_MINUTES_LENGTH + 1));
+    await receiveChanges({ committees: [{ ...MEETING, status: 'closed' }] });
+
+    await pressButton('Discard');
+
+    expect(selectHasUnsentWork(store.getState())).toBe(false);
   });
 });
 

@@ -9,7 +9,7 @@ import {
   selectEntries,
   selectHasUnsentWork,
 } from '../../../store';
-import { syncRecords } from '../../../sync';
+import { discardEntry, syncRecords } from '../../../sync';
 import {
   discardUnsentMinutes,
   editMinutes,
@@ -134,6 +134,16 @@ describe('a conflict', () => {
     await store.dispatch(syncRecords());
 
     expect(server.listRequestBodies(ROUTE).at(-1)).toEqual({ version: 2, minutes: 'Both' });
+  });
+
+  it('keeps the old version for text typed after it, even if its entry is discarded', async () => {
+    const { store, server, sendDraft } = await createConflictedStore();
+    store.dispatch(editMinutes(CHANGED_MEETING, 'Mine, extended'));
+    await Promise.all(selectEntries(store.getState()).map(({ id }) => store.dispatch(discardEntry(id))));
+
+    await sendDraft();
+
+    expect(server.listRequestBodies(ROUTE).at(-1)).toEqual({ version: 1, minutes: 'Mine, extended' });
   });
 
   it("leaves no unsent work once the user's text is discarded", async () => {

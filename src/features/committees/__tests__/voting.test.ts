@@ -8,7 +8,12 @@ import {
   SECRETARY,
   VOTER,
 } from '../../../../tests/support/records';
-import { getVoteRestriction, selectAwaitedVoters, selectExpectedVoteCount } from '../model/voting';
+import {
+  findVoteChange,
+  getVoteRestriction,
+  selectAwaitedVoters,
+  selectExpectedVoteCount,
+} from '../model/voting';
 
 const LEAD = buildLead();
 
@@ -45,6 +50,22 @@ describe('getVoteRestriction', () => {
   );
 });
 
+test.each([
+  [undefined, 'approve', false, 'approve'],
+  [{ choice: 'approve' }, 'reject', false, 'reject'],
+  [{ choice: 'approve' }, 'approve', false, null],
+  [{ choice: 'approve' }, 'abstain', true, 'declareConflict'],
+  [{ choice: 'abstain', conflictOfInterest: true }, 'abstain', false, 'clearConflict'],
+  [{ choice: 'abstain', conflictOfInterest: true }, 'abstain', true, null],
+] as const)(
+  'the change from %j to %s with conflictOfInterest=%s is %s',
+  (recordedFields, choice, conflictOfInterest, expectedChange) => {
+    const recordedVote = recordedFields && buildVote(recordedFields);
+
+    expect(findVoteChange(recordedVote, { choice, conflictOfInterest })).toBe(expectedChange);
+  },
+);
+
 describe('the voters of an item', () => {
   const awaitedVoter = buildUser({ canVote: true });
   const absentVoter = buildUser({ canVote: true });
@@ -73,6 +94,16 @@ describe('the voters of an item', () => {
 
   it('counts the attending voters when the named votes are withheld', async () => {
     expect(selectExpectedVoteCount(await createState(), { ...item, votes: null })).toBe(2);
+  });
+
+  it('awaits nobody once the item is decided', async () => {
+    expect(selectAwaitedVoters(await createState(), { ...item, status: 'decided' })).toEqual([]);
+  });
+
+  it('does not count a voter who arrived after the decision', async () => {
+    const quorum = { presentCount: 1, requiredCount: 1, isMet: true };
+
+    expect(selectExpectedVoteCount(await createState(), { ...item, status: 'decided', quorum })).toBe(1);
   });
 
   it('counts the vote of a member who has since been deactivated', async () => {

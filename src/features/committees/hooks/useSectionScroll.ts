@@ -8,6 +8,10 @@ import {
   type SectionKey,
 } from '../model/sections';
 
+// `maintainVisibleContentPosition` anchors to the first partly visible section. Without this margin,
+// a rounding error could make the preceding section the anchor.
+const ANCHOR_MARGIN = 1;
+
 interface SectionScroll {
   currentSection: SectionKey;
   scrollHandlers: Pick<ScrollViewProps, 'onScroll' | 'onScrollBeginDrag'>;
@@ -22,14 +26,26 @@ export function useSectionScroll(scrollViewRef: RefObject<ScrollView | null>): S
   // Set during an animated scroll, so that the menu does not select each section on the way.
   const targetSectionRef = useRef<SectionKey | null>(null);
 
+  function startScroll(key: SectionKey): void {
+    const offset = computeSectionOffset(heightsRef.current, key) + ANCHOR_MARGIN;
+    scrollViewRef.current?.scrollTo({ y: offset, animated: !isMotionReduced });
+  }
+
   function scrollToSection(key: SectionKey): void {
     Keyboard.dismiss();
     if (key !== currentSection) {
       targetSectionRef.current = key;
       setCurrentSection(key);
     }
-    const y = computeSectionOffset(heightsRef.current, key);
-    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+    startScroll(key);
+  }
+
+  function setSectionHeight(key: SectionKey, height: number): void {
+    heightsRef.current[key] = height;
+    // The new `height` can change the offset of a scroll in progress.
+    if (targetSectionRef.current !== null) {
+      startScroll(targetSectionRef.current);
+    }
   }
 
   function updateCurrentSection(scrollOffset: number): void {
@@ -48,9 +64,7 @@ export function useSectionScroll(scrollViewRef: RefObject<ScrollView | null>): S
         targetSectionRef.current = null;
       },
     },
-    setSectionHeight: (key, height) => {
-      heightsRef.current[key] = height;
-    },
+    setSectionHeight,
     scrollToSection,
   };
 }

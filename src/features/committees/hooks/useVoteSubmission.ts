@@ -9,9 +9,11 @@ import {
   type VoteRecord,
 } from '../../../shared/api';
 import { useDeviceServices } from '../../../shared/device';
-import { showToast } from '../../../shared/ui';
+import { formatAmount } from '../../../shared/lib';
+import { showToast, useConfirmation } from '../../../shared/ui';
 import { useAppDispatch } from '../../../store';
 import { castVote } from '../model/castVote';
+import { findVoteChange } from '../model/voting';
 
 interface VoteSubmission {
   /** The choice whose request is in flight. */
@@ -24,10 +26,30 @@ export function useVoteSubmission(item: AgendaItemRecord, ownVote: VoteRecord | 
   const { t } = useTranslation('agendaItem');
   const { haptics } = useDeviceServices();
   const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirmation();
   const [pendingChoice, setPendingChoice] = useState<VoteChoice | null>(null);
   const [failure, setFailure] = useState<{ error: AppError; previousCastAt?: string } | null>(null);
 
+  // A vote cannot be deleted: the first one freezes the evaluation, and the audit log keeps replaced ones.
+  async function confirmVote(vote: VoteCreate): Promise<boolean> {
+    const change = findVoteChange(ownVote, vote);
+    if (change === null) {
+      return true;
+    }
+    return requestConfirmation({
+      title: t(`vote.confirmationTitles.${change}`),
+      message: t('vote.confirmationMessage', {
+        companyName: item.companyName,
+        amount: formatAmount(item.requestedAmount),
+      }),
+      confirmLabel: t('vote.confirm'),
+    });
+  }
+
   async function submitVote(vote: VoteCreate): Promise<void> {
+    if (!(await confirmVote(vote))) {
+      return;
+    }
     setFailure(null);
     setPendingChoice(vote.choice);
     try {

@@ -61,7 +61,7 @@ export function selectMinutesSyncState(state: RootState, committeeId: string): S
 
 /** Why the server refused the user's text, or null if it has refused none. */
 export function selectMinutesRefusal(state: RootState, committeeId: string): ErrorBody | null {
-  return selectMinutesEntries(state, committeeId).find((entry) => !isInEffect(entry))?.lastError ?? null;
+  return selectRefusedEntry(state, committeeId)?.lastError ?? null;
 }
 
 /** Excludes a draft longer than `MAX_MINUTES_LENGTH`, and one whose meeting has a refused outbox entry. */
@@ -74,7 +74,9 @@ export function selectQueueableDrafts(state: RootState): MinutesDraft[] {
 export function editMinutes(committee: CommitteeRecord, text: string): AppThunk<void> {
   return (dispatch, getState) => {
     const draft = selectMinutesDraft(getState(), committee.id);
-    dispatch(writeDraft(draft ? { ...draft, text } : buildDraft(committee, text)));
+    // An edit of refused text keeps that entry's `version`, so it conflicts even if the entry is discarded.
+    const baseCommittee = { ...committee, ...selectRefusedEntry(getState(), committee.id)?.payload };
+    dispatch(writeDraft(draft ? { ...draft, text } : buildDraft(baseCommittee, text)));
   };
 }
 
@@ -145,6 +147,10 @@ function selectMinutesEntries(state: RootState, committeeId: string): EntryOf<'u
   return selectEntries(state)
     .filter((entry) => entry.op === 'updateMinutes')
     .filter((entry) => entry.recordId === committeeId);
+}
+
+function selectRefusedEntry(state: RootState, committeeId: string): EntryOf<'updateMinutes'> | undefined {
+  return selectMinutesEntries(state, committeeId).find((entry) => !isInEffect(entry));
 }
 
 function discardMinutesEntries(committeeId: string): AppThunk {

@@ -6,6 +6,7 @@ import type {
   Tally,
   UserRecord,
   VoteChoice,
+  VoteCreate,
   VoteRecord,
 } from '../../../shared/api';
 import type { Tone } from '../../../shared/theme';
@@ -43,6 +44,16 @@ export function listPermittedChoices(hasConflictOfInterest: boolean): readonly V
   return hasConflictOfInterest ? ['abstain'] : VOTE_CHOICES;
 }
 
+/** Returns how `vote` differs from `recordedVote`, or null if only the comment can differ. */
+export function findVoteChange(
+  recordedVote: VoteRecord | undefined,
+  vote: VoteCreate,
+): VoteChoice | 'declareConflict' | 'clearConflict' | null {
+  if (vote.conflictOfInterest && !recordedVote?.conflictOfInterest) return 'declareConflict';
+  if (!vote.conflictOfInterest && recordedVote?.conflictOfInterest) return 'clearConflict';
+  return vote.choice === recordedVote?.choice ? null : vote.choice;
+}
+
 /** The item's status, with `decided` replaced by the decision. */
 export function getItemStatus(item: AgendaItemRecord): Decision | 'open' | 'withdrawn' {
   return item.status === 'withdrawn' ? 'withdrawn' : (item.decision ?? 'open');
@@ -67,15 +78,20 @@ const selectAttendingVoters = createSelector(
     attendeeIds.flatMap((id) => usersById.get(id) ?? []).filter((user) => user.canVote && user.isActive),
 );
 
-/** The attending voters without a vote on `item`. Empty for a user who may not read named votes. */
+/** The attending voters without a vote on `item`. Empty unless it is open and its `votes` are readable. */
 export const selectAwaitedVoters = createSelector(
-  [selectAttendingVoters, (_state: RootState, item: AgendaItemRecord) => item.votes],
-  (voters, votes) => (votes ? voters.filter(({ id }) => !votes.some((vote) => vote.userId === id)) : []),
+  [selectAttendingVoters, (_state: RootState, item: AgendaItemRecord) => item],
+  (voters, { status, votes }) =>
+    status === 'open' && votes ? voters.filter(({ id }) => !votes.some((vote) => vote.userId === id)) : [],
 );
 
 /** The votes cast plus those awaited. A vote still counts after its author loses voting rights. */
 export function selectExpectedVoteCount(state: RootState, item: AgendaItemRecord): number {
   const voteCount = countVotes(item.tally);
+  if (item.status !== 'open') {
+    // `item.quorum` dates from the decision, so later attendance and voting rights do not change the count.
+    return Math.max(voteCount, item.quorum?.presentCount ?? 0);
+  }
   return item.votes
     ? voteCount + selectAwaitedVoters(state, item).length
     : Math.max(voteCount, selectAttendingVoters(state, item).length);

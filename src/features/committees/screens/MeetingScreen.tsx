@@ -24,6 +24,9 @@ import { StartMeetingFooter } from '../components/meeting/StartMeetingFooter';
 import { ScheduledMeetingActions } from '../components/scheduling/ScheduledMeetingActions';
 import { selectIsSecretary } from '../model/permissions';
 
+// Keeps the minutes editor stationary when a live update resizes a card above the viewport.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 0 };
+
 interface MeetingProps {
   committee: CommitteeRecord;
 }
@@ -101,7 +104,12 @@ function StartedMeeting({ committee }: MeetingProps): ReactNode {
       footer={isEditable && <SessionFooter committeeId={committee.id} onCloseMeeting={openCloseSheet} />}
     >
       {/* The key scrolls back to the top at the close, where the outcome and the PDF appear. */}
-      <FormBody key={committee.status} tabIndex={0} onRefresh={forceSync}>
+      <FormBody
+        key={committee.status}
+        tabIndex={0}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
+        onRefresh={forceSync}
+      >
         <MeetingRecord committee={committee} isEditable={isEditable} />
       </FormBody>
       <CloseMeetingSheet

@@ -10,7 +10,7 @@ import { CRITERION_RESULT_STYLES } from '../model/grades';
 export function CriterionRow({ criterion }: { criterion: Criterion }): ReactNode {
   const { t } = useTranslation('scoring', { keyPrefix: 'criteria' });
   const styles = useThemedStyles(createStyles);
-  const { name, result, rationale, source, weight, points, maxPoints } = criterion;
+  const { name, result, rationale, source, weight } = criterion;
   return (
     <View accessible style={styles.row}>
       <SectionTitle
@@ -20,7 +20,7 @@ export function CriterionRow({ criterion }: { criterion: Criterion }): ReactNode
       />
       <AppText variant="secondary">{rationale}</AppText>
       <AppText variant="caption" tone="muted">
-        {t(`sources.${source}`, { weight: formatPercent(weight, 0), points, maxPoints })}
+        {t(`sources.${source}`, { weight: formatPercent(weight, 0) })}
       </AppText>
     </View>
   );

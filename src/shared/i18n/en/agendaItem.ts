@@ -53,6 +53,15 @@ export const agendaItem = {
   vote: {
     title: 'Your vote',
     choices: { approve: 'Approve', reject: 'Reject', abstain: 'Abstain' },
+    confirmationTitles: {
+      approve: 'Vote to approve?',
+      reject: 'Vote to reject?',
+      abstain: 'Abstain from this vote?',
+      declareConflict: 'Abstain for a conflict of interest?',
+      clearConflict: 'Remove the conflict of interest?',
+    },
+    confirmationMessage: '{{companyName}} · {{amount}}\nYou can change your vote until the item is decided.',
+    confirm: 'Confirm',
     recorded: 'Recorded {{time}}',
     comment: 'Comment (optional)',
     conflictOfInterest: 'I have a conflict of interest',
@@ -61,7 +70,7 @@ export const agendaItem = {
     commentUnsent: 'Not sent yet. It is sent with your vote.',
     sendComment: 'Send comment',
     connect: 'Connect to vote',
-    unconfirmed: 'Your vote on {{companyName}} was not confirmed.',
+    unconfirmed: 'The server did not confirm your vote on {{companyName}}.',
     unsentComment: 'Your unsent comment',
     discardComment: 'Discard comment',
     discardTitle: 'Discard your comment?',
@@ -89,6 +98,5 @@ export const agendaItem = {
     currentUser: '{{name}} (you)',
     conflictOfInterest: 'Conflict of interest',
     waiting: 'Waiting',
-    didNotVote: 'Did not vote',
   },
 };

@@ -103,6 +103,7 @@ export const meeting = {
     title: 'Terms (optional)',
     approvedAmount: 'Approved amount',
     requestedAmount: 'Requested: {{amount}}',
+    exceedsRequest: 'This is {{amount}} more than the client requested.',
     monthlyRate: 'Monthly rate',
     monthlyRateValue: '{{rate}}\u00A0a\u00A0month',
     termMonths: 'Term in months',
@@ -129,8 +130,9 @@ export const meeting = {
     pdfFileName: 'minutes-{{date}}.pdf',
   },
   unsentMinutes: {
-    conflict: 'Another secretary changed the minutes while you were writing. Choose what to keep.',
+    conflict: 'Another secretary changed the minutes while you were writing. Choose below what to keep.',
     refused: 'Your last edit is not in the minutes. {{reason}}',
+    tooLong: 'It exceeds the maximum length.',
     savedText: 'Their text',
     ownText: 'Your text',
     keepBoth: 'Keep both',

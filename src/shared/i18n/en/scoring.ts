@@ -7,7 +7,11 @@ export const scoring = {
     frozen: 'There was no score when this item was put before the committee.',
   },
   riskBands: { low: 'Low risk', moderate: 'Moderate risk', high: 'High risk', very_high: 'Very high risk' },
-  score: { maximum: 'of {{maximum}}', summary: 'Score {{score}} of {{maximum}}' },
+  score: {
+    maximum: 'of {{maximum}}',
+    summary: 'Score {{score}} of {{maximum}}',
+    frozen: 'Evaluation frozen on {{date}} at {{time}}, as the committee saw it.',
+  },
   criteria: {
     results: { pass: 'Pass', attention: 'Attention', fail: 'Fail' },
     counts: {
@@ -20,14 +24,15 @@ export const scoring = {
       fail_other: '{{count}} fail',
     },
     sources: {
-      ai: 'AI · weight {{weight}} · {{points}} of {{maxPoints}} points',
+      ai: 'AI · weight {{weight}}',
       analyst: 'Analyst · does not change the score',
     },
   },
   methodology: {
     title: 'Methodology',
+    showAll: 'Read all',
+    showLess: 'Show less',
     modelVersion: 'Model {{version}}.',
-    frozen: 'Evaluation frozen on {{date}} at {{time}}, as the committee saw it.',
   },
   ratios: {
     unavailable: 'Unavailable',

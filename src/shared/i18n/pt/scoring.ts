@@ -14,7 +14,11 @@ export const scoring: typeof english = {
     high: 'Risco alto',
     very_high: 'Risco muito alto',
   },
-  score: { maximum: 'de {{maximum}}', summary: 'Score {{score}} de {{maximum}}' },
+  score: {
+    maximum: 'de {{maximum}}',
+    summary: 'Score {{score}} de {{maximum}}',
+    frozen: 'Avaliação congelada em {{date}} às {{time}}, como o comitê a viu.',
+  },
   criteria: {
     results: { pass: 'Atendido', attention: 'Atenção', fail: 'Não atendido' },
     counts: {
@@ -27,14 +31,15 @@ export const scoring: typeof english = {
       fail_other: '{{count}} não atendidos',
     },
     sources: {
-      ai: 'IA · peso {{weight}} · {{points}} de {{maxPoints}} pontos',
+      ai: 'IA · peso {{weight}}',
       analyst: 'Analista · não altera o score',
     },
   },
   methodology: {
     title: 'Metodologia',
+    showAll: 'Ler tudo',
+    showLess: 'Recolher',
     modelVersion: 'Modelo {{version}}.',
-    frozen: 'Avaliação congelada em {{date}} às {{time}}, como o comitê a viu.',
   },
   ratios: {
     unavailable: 'Indisponível',
@@ -101,7 +106,7 @@ export const scoring: typeof english = {
     saved: 'Demonstrações salvas',
     review: 'Estes são os seus valores não enviados. Salvar substitui as demonstrações que a equipe vê.',
     currentValue: 'Valor salvo atualmente: {{amount}}',
-    leadMissing: 'Este lead não existe mais, então não é possível salvar as demonstrações.',
+    leadMissing: 'Este lead não existe mais. Não é possível salvar as demonstrações.',
     replace: {
       title: 'Substituir o exercício de {{year}}?',
       message: 'Este lead já tem valores para esse exercício. Os seus vão substituí-los.',

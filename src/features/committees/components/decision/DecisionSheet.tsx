@@ -3,42 +3,29 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AgendaItemRecord, CommitteeRecord } from '../../../../shared/api';
-import { BottomSheet, Button, showToast } from '../../../../shared/ui';
-import { selectCommitteesById, useAppDispatch, useAppSelector } from '../../../../store';
-import { useReopenItem } from '../../hooks/useItemActions';
+import { BottomSheet, showToast } from '../../../../shared/ui';
+import { useAppDispatch, useAppSelector } from '../../../../store';
 import { useSubmission } from '../../hooks/useSubmission';
-import { selectAgendaItem } from '../../model/agenda';
 import { buildDecisionDefaults, buildDecisionSchema } from '../../model/decisionForm';
 import { decideItem } from '../../model/decisions';
 import { selectQuorum } from '../../model/quorum';
 import { SubmitFooter } from '../SubmitFooter';
+import { AwaitedVoters } from '../voting/AwaitedVoters';
 import { DecisionSummary } from '../voting/DecisionSummary';
 import { TallyBar } from '../voting/TallyBar';
 import { DecisionFields } from './DecisionFields';
 
-interface SheetProps {
+interface DecisionSheetProps {
+  item: AgendaItemRecord;
+  committee: CommitteeRecord;
   isVisible: boolean;
   onClose(): void;
 }
 
-/** Records the decision on an open item. For a decided item, it shows the decision and offers to reopen it. */
-export function DecisionSheet({ itemId, ...sheetProps }: SheetProps & { itemId: string }): ReactNode {
-  const item = useAppSelector((state) => selectAgendaItem(state, itemId));
-  const committee = useAppSelector((state) => item && selectCommitteesById(state).get(item.committeeId));
-  return (
-    item && committee && <ItemDecisionSheet key={itemId} item={item} committee={committee} {...sheetProps} />
-  );
-}
-
-interface ItemDecisionSheetProps extends SheetProps {
-  item: AgendaItemRecord;
-  committee: CommitteeRecord;
-}
-
-function ItemDecisionSheet({ item, committee, isVisible, onClose }: ItemDecisionSheetProps): ReactNode {
+/** Records the decision on `item`. Shows the outcome instead if another user decides or withdraws it first. */
+export function DecisionSheet({ item, committee, isVisible, onClose }: DecisionSheetProps): ReactNode {
   const { t } = useTranslation('meeting');
   const dispatch = useAppDispatch();
-  const reopenItem = useReopenItem();
   const quorum = useAppSelector((state) => selectQuorum(state, committee));
   const { isPending, errorMessage, submitRequest, clearError } = useSubmission();
   const { control, formState, handleSubmit, reset } = useForm({
@@ -46,7 +33,7 @@ function ItemDecisionSheet({ item, committee, isVisible, onClose }: ItemDecision
     defaultValues: buildDecisionDefaults(item),
     mode: 'onTouched',
   });
-  const isDecided = item.status === 'decided';
+  const isOpen = item.status === 'open';
   const hasTypedText = Object.keys(formState.dirtyFields).some((name) => name !== 'decision');
 
   const submitForm = handleSubmit((decisionInput) =>
@@ -71,14 +58,7 @@ function ItemDecisionSheet({ item, committee, isVisible, onClose }: ItemDecision
       onClose={onClose}
       onDismiss={resetForm}
       footer={
-        isDecided ? (
-          <Button
-            variant="outline"
-            icon="rotate-ccw"
-            label={t('reopen.action')}
-            onPress={() => reopenItem(item)}
-          />
-        ) : (
+        isOpen && (
           <SubmitFooter
             label={t('decision.submit')}
             isPending={isPending}
@@ -89,10 +69,13 @@ function ItemDecisionSheet({ item, committee, isVisible, onClose }: ItemDecision
       }
     >
       <TallyBar item={item} />
-      {isDecided ? (
-        <DecisionSummary item={item} />
+      {isOpen ? (
+        <>
+          <AwaitedVoters item={item} />
+          <DecisionFields control={control} item={item} quorum={quorum} />
+        </>
       ) : (
-        <DecisionFields control={control} item={item} quorum={quorum} />
+        <DecisionSummary item={item} />
       )}
     </BottomSheet>
   );

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import type { Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DecisionInput } from '../../../../shared/api';
 import { formatAmount } from '../../../../shared/lib';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
-import { AppText, FormAmountField, FormTextField, SectionTitle } from '../../../../shared/ui';
+import { AppText, FormAmountField, FormTextField, Notice, SectionTitle } from '../../../../shared/ui';
 import type { DecisionFormValues } from '../../model/decisionForm';
 import { maskDate } from '../../model/termsParsing';
 
@@ -17,6 +17,8 @@ interface TermsFieldsProps {
 export function TermsFields({ control, requestedAmount }: TermsFieldsProps): ReactNode {
   const { t } = useTranslation('meeting');
   const styles = useThemedStyles(createStyles);
+  const approvedAmount = useWatch({ control, name: 'terms.approvedAmount' });
+  const excessAmount = (approvedAmount ?? 0) - requestedAmount;
   return (
     <>
       <FormAmountField
@@ -25,6 +27,9 @@ export function TermsFields({ control, requestedAmount }: TermsFieldsProps): Rea
         label={t('terms.approvedAmount')}
         hint={t('terms.requestedAmount', { amount: formatAmount(requestedAmount) })}
       />
+      {excessAmount > 0 && (
+        <Notice tone="warning" message={t('terms.exceedsRequest', { amount: formatAmount(excessAmount) })} />
+      )}
       <SectionTitle variant="card" title={t('terms.title')} />
       <View style={styles.row}>
         <View style={styles.column}>

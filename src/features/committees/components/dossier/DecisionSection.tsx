@@ -5,6 +5,7 @@ import { Button, Card } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store';
 import { useReopenItem } from '../../hooks/useItemActions';
 import { selectIsSecretary } from '../../model/permissions';
+import { countVotes } from '../../model/voting';
 import { DecisionSheet } from '../decision/DecisionSheet';
 import { DecisionSummary } from '../voting/DecisionSummary';
 import { TallyCard } from '../voting/TallyCard';
@@ -21,6 +22,7 @@ export function DecisionSection({ item, committee }: DecisionSectionProps): Reac
   const isSecretary = useAppSelector(selectIsSecretary);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const canDecide = isSecretary && committee.status === 'in_session';
+  const hasTally = item.status === 'withdrawn' ? countVotes(item.tally) > 0 : committee.startedAt !== null;
 
   return (
     <>
@@ -39,12 +41,17 @@ export function DecisionSection({ item, committee }: DecisionSectionProps): Reac
         </Card>
       )}
       <VoteCard item={item} committee={committee} />
-      {committee.startedAt !== null && <TallyCard item={item} committee={committee} />}
+      {hasTally && <TallyCard item={item} committee={committee} />}
       {canDecide && item.status === 'open' && (
         <Button icon="edit-3" label={t('decision.submit')} onPress={() => setIsSheetVisible(true)} />
       )}
       {isSecretary && (
-        <DecisionSheet itemId={item.id} isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
+        <DecisionSheet
+          item={item}
+          committee={committee}
+          isVisible={isSheetVisible}
+          onClose={() => setIsSheetVisible(false)}
+        />
       )}
     </>
   );

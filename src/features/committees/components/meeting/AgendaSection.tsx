@@ -21,6 +21,7 @@ export function AgendaSection({ committee }: { committee: CommitteeRecord }): Re
     (itemId: string) => setDecisionSheet({ itemId, isVisible: true }),
     [],
   );
+  const decisionItem = items.find(({ id }) => id === decisionSheet?.itemId);
 
   if (items.length === 0) {
     const message = committee.status === 'scheduled' ? t('emptyMessage') : undefined;
@@ -56,9 +57,12 @@ export function AgendaSection({ committee }: { committee: CommitteeRecord }): Re
           ))}
         </ListGroup>
       )}
-      {decisionSheet && (
+      {decisionSheet && decisionItem && (
         <DecisionSheet
-          {...decisionSheet}
+          key={decisionItem.id}
+          item={decisionItem}
+          committee={committee}
+          isVisible={decisionSheet.isVisible}
           onClose={() => setDecisionSheet({ ...decisionSheet, isVisible: false })}
         />
       )}

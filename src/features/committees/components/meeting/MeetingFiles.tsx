@@ -1,7 +1,6 @@
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { CommitteeRecord } from '../../../../shared/api';
 import { IconButton, ListGroup, ListItem } from '../../../../shared/ui';
 import { selectUploadEntry, useAppSelector, useFileSource } from '../../../../store';
@@ -68,24 +67,21 @@ function FileRow({ recordId, serverPath, fileName, mimeType, title, subtitle }: 
       title={title}
       subtitle={isOpening ? t('opening') : subtitle}
       trailingControl={
-        <IconButton
-          variant="plain"
-          icon="share-2"
-          tone="brand"
-          label={t('share', { name: title })}
-          onPress={shareFile}
-        />
+        isQueued ? (
+          <SyncStateBadge recordId={recordId} />
+        ) : (
+          <IconButton
+            variant="plain"
+            icon="share-2"
+            tone="brand"
+            label={t('share', { name: title })}
+            onPress={shareFile}
+          />
+        )
       }
       onPress={openFile}
     >
-      {isQueued && (
-        <View style={styles.badge}>
-          <SyncStateBadge recordId={recordId} />
-        </View>
-      )}
       {isQueued && <UploadProgressBar recordId={recordId} label={title} />}
     </ListItem>
   );
 }
-
-const styles = StyleSheet.create({ badge: { flexDirection: 'row' } });

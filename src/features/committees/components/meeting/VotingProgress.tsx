@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AgendaItemRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
-import { AppText, Button } from '../../../../shared/ui';
-import { selectUsersById, useAppSelector } from '../../../../store';
-import { formatShortName } from '../../model/attendance';
+import { Button } from '../../../../shared/ui';
+import { useAppSelector } from '../../../../store';
 import { selectIsSecretary } from '../../model/permissions';
 import { countVotes, selectAwaitedVoters } from '../../model/voting';
+import { AwaitedVoters } from '../voting/AwaitedVoters';
 import { TallyBar } from '../voting/TallyBar';
 
 interface VotingProgressProps {
@@ -19,43 +19,31 @@ export function VotingProgress({ item, onDecide }: VotingProgressProps): ReactNo
   const { t } = useTranslation('meeting');
   const styles = useThemedStyles(createStyles);
   const isSecretary = useAppSelector(selectIsSecretary);
-  const usersById = useAppSelector(selectUsersById);
-  const awaitedVoters = useAppSelector((state) => selectAwaitedVoters(state, item));
-  const hasVotes = countVotes(item.tally) > 0;
+  const awaitedVoterCount = useAppSelector((state) => selectAwaitedVoters(state, item).length);
+  const isVotingComplete = countVotes(item.tally) > 0 && awaitedVoterCount === 0;
+  const action = t('decision.action');
 
-  function describeAwaitedVoters(): string {
-    if (!hasVotes) {
-      return t('agenda.noVotes');
-    }
-    const voters = [...usersById.values()].filter((user) => user.canVote);
-    const names = awaitedVoters.map((voter) => formatShortName(voter, voters)).join(', ');
-    return names ? t('agenda.awaitedVoters', { names }) : t('agenda.allVoted');
-  }
-
-  if (item.votes === null) {
-    return <TallyBar item={item} />;
-  }
   return (
     <>
-      {hasVotes && <TallyBar item={item} />}
-      <View style={styles.row}>
-        <AppText variant="secondary" tone="muted" style={styles.awaitedVoters}>
-          {describeAwaitedVoters()}
-        </AppText>
-        {isSecretary && (
-          <Button
-            variant={hasVotes && awaitedVoters.length === 0 ? 'primary' : 'tinted'}
-            isCompact
-            isPill
-            label={t('decision.action')}
-            aria-label={t('agenda.itemAction', {
-              action: t('decision.action'),
-              companyName: item.companyName,
-            })}
-            onPress={onDecide}
-          />
-        )}
-      </View>
+      {/* Rendered without votes too, so that the first vote does not move the controls below it. */}
+      <TallyBar item={item} />
+      {item.votes !== null && (
+        <View style={styles.row}>
+          <View style={styles.awaitedVoters}>
+            <AwaitedVoters item={item} />
+          </View>
+          {isSecretary && (
+            <Button
+              variant={isVotingComplete ? 'primary' : 'tinted'}
+              isCompact
+              isPill
+              label={action}
+              aria-label={t('agenda.itemAction', { action, companyName: item.companyName })}
+              onPress={onDecide}
+            />
+          )}
+        </View>
+      )}
     </>
   );
 }

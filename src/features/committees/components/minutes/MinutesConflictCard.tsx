@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommitteeRecord } from '../../../../shared/api';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  DetailParagraph,
-  Divider,
-  Notice,
-  SectionTitle,
-} from '../../../../shared/ui';
+import { Button, ButtonRow, Card, DetailParagraph, Notice } from '../../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../../store';
 import { useConfirmedWrite } from '../../hooks/useConfirmedWrite';
 import { useDiscardMinutes } from '../../hooks/useDiscardMinutes';
@@ -43,11 +35,7 @@ export function MinutesConflictCard({ committee }: { committee: CommitteeRecord 
 
   return (
     <Card>
-      <SectionTitle variant="card" title={t('minutes.title')} />
-      <Notice tone="warning" message={t('unsentMinutes.conflict')} />
       <DetailParagraph label={t('unsentMinutes.savedText')} value={savedText || t('minutes.blank')} />
-      <Divider />
-      <DetailParagraph label={t('unsentMinutes.ownText')} value={ownText || t('minutes.blank')} />
       {errorMessage !== null && <Notice tone="negative" message={errorMessage} />}
       <Button
         icon="git-merge"

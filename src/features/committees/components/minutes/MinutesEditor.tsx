@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { CommitteeRecord } from '../../../../shared/api';
 import { formatNumber, formatTime } from '../../../../shared/lib';
-import { Badge, Card, SectionTitle, TextField } from '../../../../shared/ui';
+import { Badge, Card, Notice, SectionTitle, TextField } from '../../../../shared/ui';
 import { useAppDispatch, useAppSelector } from '../../../../store';
 import { SYNC_STATE_STYLES } from '../../../../sync';
 import {
@@ -13,7 +13,12 @@ import {
   selectMinutesText,
 } from '../../model/minutes';
 
-export function MinutesEditor({ committee }: { committee: CommitteeRecord }): ReactNode {
+interface MinutesEditorProps {
+  committee: CommitteeRecord;
+  hasConflict: boolean;
+}
+
+export function MinutesEditor({ committee, hasConflict }: MinutesEditorProps): ReactNode {
   const { t } = useTranslation('meeting');
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => selectMinutesText(state, committee));
@@ -38,6 +43,7 @@ export function MinutesEditor({ committee }: { committee: CommitteeRecord }): Re
         onChangeText={(editedText) => dispatch(editMinutes(committee, editedText))}
         style={styles.input}
       />
+      {hasConflict && <Notice tone="warning" message={t('unsentMinutes.conflict')} />}
     </Card>
   );
 }

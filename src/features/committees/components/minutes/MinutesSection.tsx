@@ -14,17 +14,21 @@ interface MinutesSectionProps {
 
 export function MinutesSection({ committee, isEditable }: MinutesSectionProps): ReactNode {
   const refusal = useAppSelector((state) => selectMinutesRefusal(state, committee.id));
+  const hasConflict = refusal?.code === 'version_conflict';
 
-  if (isEditable && !refusal) {
-    return <MinutesEditor committee={committee} />;
-  }
-  if (isEditable && refusal?.code === 'version_conflict') {
-    return <MinutesConflictCard committee={committee} />;
+  if (isEditable && (!refusal || hasConflict)) {
+    // The editor stays mounted during a conflict, so it keeps the focus and every keystroke.
+    return (
+      <>
+        <MinutesEditor committee={committee} hasConflict={hasConflict} />
+        {hasConflict && <MinutesConflictCard committee={committee} />}
+      </>
+    );
   }
   return (
     <>
       {committee.minutes !== null && <MinutesReader text={committee.minutes} />}
-      {refusal && <RefusedMinutesCard committeeId={committee.id} refusal={refusal} />}
+      <RefusedMinutesCard committeeId={committee.id} refusal={refusal} />
     </>
   );
 }

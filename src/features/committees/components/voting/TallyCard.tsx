@@ -43,17 +43,7 @@ export function TallyCard({ item, committee }: TallyCardProps): ReactNode {
         />
       ))}
       {awaitedVoters.map((voter) => (
-        <VoterRow
-          key={voter.id}
-          userId={voter.id}
-          badge={
-            item.status === 'open' ? (
-              <Badge icon="clock" label={t('waiting')} />
-            ) : (
-              <Badge label={t('didNotVote')} />
-            )
-          }
-        />
+        <VoterRow key={voter.id} userId={voter.id} badge={<Badge icon="clock" label={t('waiting')} />} />
       ))}
     </ListGroup>
   );
