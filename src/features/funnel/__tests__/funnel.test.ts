@@ -1,4 +1,4 @@
-import { buildLead } from '../../../../tests/support/records';
+import { buildAgendaItem, buildCommittee, buildLead } from '../../../../tests/support/records';
 import { computeFunnelTotals, groupLeadsByStage } from '../model/funnel';
 
 const NOW = new Date(2027, 0, 15);
@@ -26,7 +26,7 @@ test('the open totals exclude won, lost and client leads', () => {
     buildLead({ stage: 'client' }),
   ];
 
-  expect(computeFunnelTotals(leads, NOW)).toMatchObject({
+  expect(computeFunnelTotals(leads, new Map(), NOW)).toMatchObject({
     openLeadCount: 2,
     openAmount: 120,
     committeeAmount: 20,
@@ -40,5 +40,22 @@ test('the amount won this month starts at local midnight and includes clients', 
     buildLead({ stage: 'client', requestedAmount: 300, wonAt: new Date(2027, 0, 10).toISOString() }),
   ];
 
-  expect(computeFunnelTotals(leads, NOW).wonThisMonthAmount).toBe(320);
+  expect(computeFunnelTotals(leads, new Map(), NOW).wonThisMonthAmount).toBe(320);
+});
+
+test('a win in committee counts its approved amount, not the requested amount', () => {
+  const lead = buildLead({ stage: 'won', requestedAmount: 500, wonAt: NOW.toISOString() });
+  const terms = {
+    approvedAmount: 300,
+    monthlyRateBasisPoints: null,
+    termMonths: null,
+    guarantees: null,
+    conditions: null,
+    validUntil: null,
+  };
+  const item = buildAgendaItem(buildCommittee(), lead, { status: 'decided', decision: 'approved', terms });
+
+  const totals = computeFunnelTotals([{ ...lead, approvedItemId: item.id }], new Map([[item.id, item]]), NOW);
+
+  expect(totals.wonThisMonthAmount).toBe(300);
 });

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { LeadRecord } from '../../../shared/api';
 import { formatCompactAmount, formatWholeAmount, useNow } from '../../../shared/lib';
 import { SummaryCard } from '../../../shared/ui';
+import { selectAgendaItemsById, useAppSelector } from '../../../store';
 import { computeFunnelTotals } from '../model/funnel';
 
 export const FunnelSummary = memo(function FunnelSummary({ leads }: { leads: LeadRecord[] }): ReactNode {
   const { t } = useTranslation('funnel');
-  const totals = computeFunnelTotals(leads, useNow());
+  const agendaItemsById = useAppSelector(selectAgendaItemsById);
+  const totals = computeFunnelTotals(leads, agendaItemsById, useNow());
 
   return (
     <SummaryCard

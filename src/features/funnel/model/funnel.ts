@@ -1,5 +1,7 @@
-import type { LeadRecord, Stage } from '../../../shared/api';
+import type { AgendaItemRecord, LeadRecord, Stage } from '../../../shared/api';
 import { isClosedStage, STAGES } from '../../leads';
+
+type AgendaItemsById = ReadonlyMap<string, AgendaItemRecord>;
 
 export interface FunnelColumn {
   stage: Stage;
@@ -28,7 +30,11 @@ export function groupLeadsByStage(leads: readonly LeadRecord[]): FunnelColumn[] 
 }
 
 /** The month is that of `now` in the phone's time zone. A won lead still counts after it becomes a client. */
-export function computeFunnelTotals(leads: readonly LeadRecord[], now: Date): FunnelTotals {
+export function computeFunnelTotals(
+  leads: readonly LeadRecord[],
+  agendaItemsById: AgendaItemsById,
+  now: Date,
+): FunnelTotals {
   const monthStartMs = new Date(now.getFullYear(), now.getMonth()).getTime();
   const openLeads = leads.filter((lead) => !isClosedStage(lead.stage));
   const wonLeads = leads.filter((lead) => lead.wonAt !== null && Date.parse(lead.wonAt) >= monthStartMs);
@@ -36,8 +42,14 @@ export function computeFunnelTotals(leads: readonly LeadRecord[], now: Date): Fu
     openLeadCount: openLeads.length,
     openAmount: sumRequestedAmounts(openLeads),
     committeeAmount: sumRequestedAmounts(openLeads.filter((lead) => lead.stage === 'committee')),
-    wonThisMonthAmount: sumRequestedAmounts(wonLeads),
+    wonThisMonthAmount: wonLeads.reduce((total, lead) => total + getWonAmount(lead, agendaItemsById), 0),
   };
+}
+
+/** Returns the amount that the committee approved, or the requested amount for a win set by the owner. */
+function getWonAmount(lead: LeadRecord, agendaItemsById: AgendaItemsById): number {
+  const approvedItem = lead.approvedItemId === null ? undefined : agendaItemsById.get(lead.approvedItemId);
+  return approvedItem?.terms?.approvedAmount ?? lead.requestedAmount;
 }
 
 function sumRequestedAmounts(leads: readonly LeadRecord[]): number {
