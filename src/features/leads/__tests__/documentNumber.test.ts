@@ -52,8 +52,19 @@ test.each([
 test.each([
   '11222333000181\n',
   'CNPJ: 11.222.333/0001-81',
-  'cnpj/MF nº 11.222.333/0001–81,',
+  'cnpj/MF nº 11.222.333/0001–81',
   '\u202A11 222 333 0001 81\u202C',
 ])('extracts the number from pasted %j', (text) => {
   expect(maskDocumentNumber(text)).toBe('11.222.333/0001-81');
 });
+
+test('does not read a pasted CPF label as the first letters of a CNPJ', () => {
+  expect(maskDocumentNumber('CPF-529.982.247-25')).toBe('529.982.247-25');
+});
+
+test.each(['!13723705000189', '74600269000145_', '529.982.247-25***', '5,2998224725'])(
+  'keeps the invalid characters of %j',
+  (text) => {
+    expect(maskDocumentNumber(text)).toBe(text);
+  },
+);

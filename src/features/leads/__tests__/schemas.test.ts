@@ -36,6 +36,7 @@ test.each<[string, keyof LeadFormValues, unknown, RegExp]>([
   ['a blank name', 'companyName', '  ', /Enter the company name/],
   ['an overlong name', 'companyName', 'a'.repeat(201), /at most 200 characters/],
   ['a partial number', 'documentNumber', '11.222.333/0001', /11 digits or a CNPJ with 14/],
+  ['a symbol in the number', 'documentNumber', '11222333000181_', /Use only digits/],
   ['wrong check digits', 'documentNumber', '11.222.333/0001-80', /check digits/],
   ['a registered number', 'documentNumber', '529.982.247-25', /already registered/],
   ['a missing amount', 'requestedAmount', null, /greater than zero/],

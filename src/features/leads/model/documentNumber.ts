@@ -5,9 +5,12 @@ const CNPJ_LENGTH = 14;
 const SEPARATOR_PATTERN = /[./\-\s]/g;
 const DOCUMENT_NUMBER_PATTERN = /^(\d{11}|[0-9A-Z]{12}\d{2})$/;
 const PARTIAL_CPF_PATTERN = /^\d{0,11}$/;
-// Text copied from a contract or a chat, such as "CNPJ/MF nº 11.222.333/0001–81".
-const PASTED_LABEL_PATTERN = /^\W*(CNPJ|CPF)(\/[A-Z]+)?[:\s]+(n\.?[º°])?/i;
-const NON_ALPHANUMERIC_PATTERN = /[^\p{L}\p{N}]/gu;
+const ALPHANUMERIC_PATTERN = /^[0-9A-Z]*$/;
+// Text copied from a contract or a chat can have a label, such as "CNPJ/MF nº", typographic dashes and
+// invisible formatting characters.
+const PASTED_LABEL_PATTERN = /^\s*(CNPJ|CPF)(\/[A-Z]+)?[:.\-\s]+(n\.?[º°]:?)?/i;
+const DASH_PATTERN = /\p{Dash_Punctuation}/gu;
+const INVISIBLE_CHARACTER_PATTERN = /\p{Format}/gu;
 
 // Weights from right to left.
 const CPF_WEIGHTS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 11];
@@ -23,6 +26,10 @@ export function normalizeDocumentNumber(text: string): string {
   return text.replace(SEPARATOR_PATTERN, '').replace(/[a-z]/g, (letter) => letter.toUpperCase());
 }
 
+export function hasValidCharacters(documentNumber: string): boolean {
+  return ALPHANUMERIC_PATTERN.test(documentNumber);
+}
+
 export function hasDocumentNumberFormat(documentNumber: string): boolean {
   return DOCUMENT_NUMBER_PATTERN.test(documentNumber);
 }
@@ -35,9 +42,10 @@ export function hasValidCheckDigits(documentNumber: string): boolean {
   return documentNumber === expectedNumber && new Set(documentNumber).size > 1;
 }
 
-/** True for 11 digits too, which may be the start of a CNPJ. */
+/** True while more characters could complete `text`. That includes 11 digits, which may start a CNPJ. */
 export function isPartialDocumentNumber(text: string): boolean {
-  return normalizeDocumentNumber(text).length < CNPJ_LENGTH;
+  const documentNumber = normalizeDocumentNumber(text);
+  return hasValidCharacters(documentNumber) && documentNumber.length < CNPJ_LENGTH;
 }
 
 /** Adds the separators to a normalized `documentNumber`, which may be partial. */
@@ -46,10 +54,14 @@ export function formatDocumentNumber(documentNumber: string): string {
   return [...documentNumber].map((character, index) => (separators[index] ?? '') + character).join('');
 }
 
-/** Formats typed or pasted `text`. Excess characters are kept, because truncation could yield another valid number. */
+/**
+ * Formats typed or pasted `text`. Invalid and excess characters are kept for validation to report,
+ * because removing them could yield a valid number that the user did not enter.
+ */
 export function maskDocumentNumber(text: string): string {
-  const characters = text.replace(PASTED_LABEL_PATTERN, '').replace(NON_ALPHANUMERIC_PATTERN, '');
-  return formatDocumentNumber(normalizeDocumentNumber(characters));
+  const plainText = text.replace(INVISIBLE_CHARACTER_PATTERN, '').replace(DASH_PATTERN, '-');
+  const documentNumber = normalizeDocumentNumber(plainText.replace(PASTED_LABEL_PATTERN, ''));
+  return hasValidCharacters(documentNumber) ? formatDocumentNumber(documentNumber) : plainText;
 }
 
 function appendCheckDigit(characters: string, weights: number[]): string {

@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { buildTextSchema, formatAmount, MAX_AMOUNT_CENTS } from '../../../shared/lib';
-import { hasDocumentNumberFormat, hasValidCheckDigits, normalizeDocumentNumber } from './documentNumber';
+import {
+  hasDocumentNumberFormat,
+  hasValidCharacters,
+  hasValidCheckDigits,
+  normalizeDocumentNumber,
+} from './documentNumber';
 import type { LeadFields, LeadFormValues } from './formValues';
 import { formatPhoneNumber, parsePhoneNumber } from './phoneNumber';
 import { PRODUCTS } from './products';
@@ -13,7 +18,7 @@ const MAX_NOTES_LENGTH = 10_000;
 
 interface LeadSchemaOptions {
   isDuplicate(documentNumber: string): boolean;
-  /** Accepted as it is, because the server also stores imported numbers that `parsePhoneNumber` refuses. */
+  /** Exempt from validation, because the server also stores imported numbers that `parsePhoneNumber` refuses. */
   storedPhoneNumber?: string;
 }
 
@@ -52,6 +57,7 @@ function buildDocumentNumberSchema(t: TFunction<'leads'>, isDuplicate: LeadSchem
   return z
     .string()
     .transform(normalizeDocumentNumber)
+    .refine(hasValidCharacters, t('validation.documentNumberCharacters'))
     .refine(hasDocumentNumberFormat, t('validation.documentNumberFormat'))
     .refine(hasValidCheckDigits, t('validation.documentNumberCheckDigits'))
     .refine((documentNumber) => !isDuplicate(documentNumber), t('validation.documentNumberDuplicate'));

@@ -49,6 +49,7 @@ export const leads = {
   },
   validation: {
     companyNameRequired: 'Enter the company name.',
+    documentNumberCharacters: 'Use only digits, unaccented letters, dots, a slash and a dash.',
     documentNumberFormat: 'Enter a CPF with 11 digits or a CNPJ with 14 characters.',
     documentNumberCheckDigits: 'The check digits do not match. Check the number.',
     documentNumberDuplicate: 'This number is already registered.',

@@ -52,6 +52,7 @@ export const leads: typeof english = {
   },
   validation: {
     companyNameRequired: 'Informe o nome da empresa.',
+    documentNumberCharacters: 'Use apenas números, letras sem acento, pontos, barra e hífen.',
     documentNumberFormat: 'Informe um CPF com 11 dígitos ou um CNPJ com 14 caracteres.',
     documentNumberCheckDigits: 'Os dígitos verificadores não conferem. Revise o número.',
     documentNumberDuplicate: 'Este número já está cadastrado.',
@@ -69,7 +70,7 @@ export const leads: typeof english = {
   stagePicker: {
     title: 'Mover para a etapa',
     current: 'Atual',
-    requiresReason: 'Pede um motivo',
+    requiresReason: 'Exige um motivo',
     moved: 'Movido para {{stage}}',
   },
   moveRestrictions: {
