@@ -6,9 +6,7 @@ const RECENT_LEAD_COUNT = 8;
 
 /** Every lead, the most recently updated first. */
 export const selectLeadsByRecency = createSelector([selectLeadsById], (leadsById) =>
-  Array.from(leadsById.values(), (lead) => ({ lead, updatedAtMs: Date.parse(lead.updatedAt) }))
-    .sort((first, second) => second.updatedAtMs - first.updatedAtMs)
-    .map(({ lead }) => lead),
+  [...leadsById.values()].sort(compareByRecency),
 );
 
 /** The user's most recently updated leads, or the organization's for a user who owns none. */
@@ -17,11 +15,10 @@ export const selectRecentLeads = createSelector([selectLeadsByRecency, selectCur
   return (ownLeads.length > 0 ? ownLeads : leads).slice(0, RECENT_LEAD_COUNT);
 });
 
-// Confirmed leads precede queued ones, so a number belongs to the confirmed lead if a refused copy shares it.
-const selectLeadByDocumentNumber = createSelector(
-  [selectLeadsById, (_state: RootState, documentNumber: string) => documentNumber],
-  (leadsById, documentNumber) =>
-    [...leadsById.values()].find((lead) => lead.documentNumber === documentNumber),
+// Reversed, so that a confirmed lead replaces a queued lead with the same number, which follows it in `leadsById`.
+const selectLeadsByDocumentNumber = createSelector(
+  [selectLeadsById],
+  (leadsById) => new Map([...leadsById.values()].reverse().map((lead) => [lead.documentNumber, lead])),
 );
 
 /** Returns the lead that has `documentNumber`, unless it is the lead `leadId`. */
@@ -30,6 +27,14 @@ export function selectDuplicateLead(
   documentNumber: string,
   leadId: string,
 ): LeadRecord | undefined {
-  const existingLead = selectLeadByDocumentNumber(state, documentNumber);
+  const existingLead = selectLeadsByDocumentNumber(state).get(documentNumber);
   return existingLead?.id === leadId ? undefined : existingLead;
+}
+
+// `updatedAt` is ISO 8601 in UTC, so string order is time order to the second, without a `Date.parse` per lead.
+function compareByRecency(first: LeadRecord, second: LeadRecord): number {
+  if (first.updatedAt === second.updatedAt) {
+    return 0;
+  }
+  return first.updatedAt > second.updatedAt ? -1 : 1;
 }
