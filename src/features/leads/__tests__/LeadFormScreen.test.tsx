@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildLeadUpdate } from '../../../../tests/support/changes';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildLead, OTHER_AGENT } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import type { LeadRecord, LeadUpdate } from '../../../shared/api';
@@ -7,6 +8,7 @@ import { selectEntries } from '../../../store';
 import { saveChanges } from '../../../sync';
 
 const FORMAT_MESSAGE = 'Enter a CPF with 11 digits or a CNPJ with 14 characters.';
+const UNRELATED_LEAD = buildLead({ documentNumber: '52998224725' });
 
 function renderNewForm(leads: LeadRecord[] = []) {
   return renderScreen('LeadForm', {}, { records: { leads }, isOffline: true });
@@ -18,9 +20,13 @@ function renderEditForm(lead: LeadRecord) {
 
 /** Opens the form on `edit`, which the server refused because it holds `currentLead`. */
 async function renderConflictReview(currentLead: LeadRecord, edit: Omit<LeadUpdate, 'version'>) {
-  const { store, server, services, navigation } = await renderScreen('Tabs', undefined, {
-    records: { leads: [currentLead] },
-  });
+  const { store, server, services, navigation } = await renderScreen(
+    'LeadDetail',
+    { leadId: UNRELATED_LEAD.id },
+    {
+      records: { leads: [currentLead, UNRELATED_LEAD] },
+    },
+  );
   server.setError(`PATCH /leads/${currentLead.id}`, 409, {
     code: 'version_conflict',
     currentRecord: currentLead,
@@ -32,21 +38,13 @@ async function renderConflictReview(currentLead: LeadRecord, edit: Omit<LeadUpda
     services.networkMonitor.setOnline(false);
     navigation.navigate('LeadForm', { entryId: selectEntries(store.getState())[0]?.id });
   });
-  return { store };
-}
-
-async function fillField(label: string, text: string): Promise<void> {
-  await fireEventAsync.changeText(screen.getByLabelText(label), text);
+  return { store, navigation };
 }
 
 async function fillRequiredFields(): Promise<void> {
   await fillField('Company name', 'Transportes Ipê');
   await fillField('CNPJ or CPF', '11222333000181');
   await fillField('Requested amount', 'R$ 1.234,56');
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('button', { name }));
 }
 
 describe('a new lead', () => {
@@ -150,15 +148,19 @@ describe('validation while typing', () => {
 
   test.each([
     ['CNPJ or CPF', '11222333000180', /check digits do not match/],
+    ['CNPJ or CPF', '11222!', /Use only digits/],
     ['Contact phone', '20987654321', /with its area code/],
     ['Requested amount', '1000000001', /cannot be more than/],
-  ])('shows the error of a complete but invalid %s', async (label, text, expectedMessage) => {
-    await renderNewForm();
+  ])(
+    'shows the error of the %s %j, which more input cannot correct',
+    async (label, text, expectedMessage) => {
+      await renderNewForm();
 
-    await fillField(label, text);
+      await fillField(label, text);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
-  });
+      expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    },
+  );
 
   test('shows the error of a partial number when its field loses focus', async () => {
     await renderNewForm();
@@ -262,6 +264,19 @@ describe('the review of a conflicting edit', () => {
 
     expect(selectEntries(store.getState())).toMatchObject([
       { status: 'pending', payload: { notes: 'My notes', version: 2 } },
+    ]);
+  });
+
+  test("keeps another lead's screen in the stack after saving", async () => {
+    const lead = buildLead({ version: 2 });
+    const { navigation } = await renderConflictReview(lead, { notes: 'My notes' });
+
+    await pressButton('Save lead');
+
+    expect(navigation.getRootState().routes).toMatchObject([
+      { name: 'Tabs' },
+      { name: 'LeadDetail', params: { leadId: UNRELATED_LEAD.id } },
+      { name: 'LeadDetail', params: { leadId: lead.id } },
     ]);
   });
 

@@ -29,7 +29,7 @@ test("finds another agent's lost lead offline, with its stage badge", async () =
   expect(screen.getByText('1 result')).toBeOnTheScreen();
 });
 
-test('says so when nothing matches', async () => {
+test('shows the empty state when nothing matches', async () => {
   await renderSearch('inexistente');
 
   expect(screen.getByText('No lead found')).toBeOnTheScreen();

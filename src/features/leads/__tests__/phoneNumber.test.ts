@@ -35,7 +35,7 @@ test.each([
   ['formats a typed digit', '(11) 98765', '(11) 987654', '(11) 98765-4'],
   ['formats a pasted number', '', '11987654321', '(11) 98765-4321'],
   ['lets a parenthesis be deleted', '(11)', '(11', '(11'],
-  ['keeps an extension apart', '', '1133334444 r. 2', '1133334444 r. 2'],
+  ['does not format text with an extension', '', '1133334444 r. 2', '1133334444 r. 2'],
 ])('the mask %s', (_description, previousText, text, expectedText) => {
   expect(maskPhoneNumber(text, previousText)).toBe(expectedText);
 });

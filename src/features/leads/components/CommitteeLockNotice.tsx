@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LeadRecord } from '../../../shared/api';
 import { Notice } from '../../../shared/ui';
 
-/** Says which fields of a locked `lead` cannot change, and until when. */
+/** Lists the read-only fields of a locked `lead`, and the event that unlocks them. */
 export function CommitteeLockNotice({ lead }: { lead: LeadRecord }): ReactNode {
   const { t } = useTranslation('leads');
   const message = t(lead.stage === 'committee' ? 'locks.inCommittee' : 'locks.decided');

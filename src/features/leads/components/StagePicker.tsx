@@ -14,13 +14,13 @@ interface StagePickerProps {
   onClose(): void;
 }
 
-/** Must stay mounted after `onClose`, which precedes the confirmation and the lost reason. */
+/** Must stay mounted after `onClose`, which is called before the confirmation and `LostReasonSheet` open. */
 export function StagePicker({ leadId, isVisible, onClose }: StagePickerProps): ReactNode {
   const { t } = useTranslation('leads');
   const dispatch = useAppDispatch();
   const confirmMove = useMoveConfirmation();
   const currentLead = useAppSelector((state) => selectLeadsById(state).get(leadId));
-  // Holds the lead as it was when the reason was requested, so that the edit carries that version.
+  // `lead` is a snapshot from when the sheet opened, so that the update has that `version`.
   const [reasonSheet, setReasonSheet] = useState<{ lead: LeadRecord; isVisible: boolean } | null>(null);
 
   const saveMove = async (lead: LeadRecord, stage: Stage, lostReason?: string): Promise<void> => {

@@ -59,6 +59,12 @@ export function useLeadForm(source: LeadFormSource): LeadForm {
   });
   const leaveScreen = useUnsavedChangesGuard(formState.isDirty);
 
+  // A review opens from Pending uploads, above any stack. There `popTo` could remove another lead's screens.
+  const openLeadDetail = (): void =>
+    source.refusedEntry
+      ? navigation.replace('LeadDetail', { leadId })
+      : navigation.popTo('LeadDetail', { leadId }, { merge: true });
+
   const saveLead = async (fields: LeadFields): Promise<void> => {
     if (lead && !(await confirmMove(lead, fields.stage))) {
       return;
@@ -66,7 +72,7 @@ export function useLeadForm(source: LeadFormSource): LeadForm {
     try {
       await dispatch(lead ? updateLead(lead, fields, source.refusedEntry) : createLead(leadId, fields));
       showToast({ message: t('form.saved') });
-      leaveScreen(() => navigation.popTo('LeadDetail', { leadId }));
+      leaveScreen(openLeadDetail);
     } catch (error) {
       showToast({ tone: 'negative', message: describeError(error) });
     }

@@ -3,7 +3,7 @@ import type { LeadRecord, Stage } from '../../../shared/api';
 import { useConfirmation } from '../../../shared/ui';
 import { isBackwardMove } from '../model/stages';
 
-/** Returns a function that resolves true at once for a forward move, and asks the user for a backward one. */
+/** Returns a function that resolves true for a forward move, and requests confirmation for a backward one. */
 export function useMoveConfirmation(): (lead: LeadRecord, targetStage: Stage) => Promise<boolean> {
   const { t } = useTranslation('leads');
   const requestConfirmation = useConfirmation();

@@ -12,7 +12,7 @@ import { getLeadFormSource, type LeadFormSource } from '../model/formSource';
 export function LeadFormScreen({ route: { params } }: ScreenProps<'LeadForm'>): ReactNode {
   const { t } = useTranslation('leads');
   const store = useAppStore();
-  // Read once, because an edit carries the version that its form opened with.
+  // Read once, because an update must have the `version` that the form opened with.
   const [source] = useState(() => getLeadFormSource(store.getState(), params));
   const { control, lead, leadId, isLeadDeleted, isSubmitting, submitForm } = useLeadForm(source);
 

@@ -26,7 +26,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>): ReactNode {
         <LeadSearchField query={query} isQueryTooShort={isQueryTooShort} autoFocus onChange={setQuery} />
       </Card>
       <GroupedList
-        // The results of a new query start at the top.
+        // A new `key` resets the scroll offset for each query.
         key={isQueryTooShort ? '' : deferredQuery}
         sections={sections}
         getItemKey={(lead) => lead.id}
