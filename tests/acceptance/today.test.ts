@@ -15,13 +15,13 @@ async function addTask(title: string, priority: string, dueHour: number): Promis
 }
 
 test('a high-priority task due at 09:00 comes before a low-priority task due at 08:00 on Today', async () => {
-  const api = await createApiClient(server, 'empty-org-agent');
+  const apiClient = await createApiClient(server, 'empty-org-agent');
   await signInAs('empty-org-agent');
   await screen.findByText('No tasks today.');
 
   await addTask('Plan next week', 'Low', 8);
   await addTask('Visit the plant', 'High', 9);
 
-  await waitFor(async () => expect((await api.get('/tasks')).data.items).toHaveLength(2));
+  await waitFor(async () => expect((await apiClient.get('/tasks')).data.items).toHaveLength(2));
   expect(listTaskTitles()).toEqual(['Visit the plant', 'Plan next week']);
 });

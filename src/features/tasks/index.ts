@@ -1,5 +1,5 @@
 export { NextTaskBadge } from './components/NextTaskBadge';
-export { TaskMenuProvider } from './components/TaskMenuProvider';
+export { TaskList } from './components/TaskList';
 export { TaskReminders } from './components/TaskReminders';
 export { TaskRow } from './components/TaskRow';
 export { getDayStartMs, isOverdue, isToday } from './model/dueDates';

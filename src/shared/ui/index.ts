@@ -40,6 +40,7 @@ export { DetailParagraph, DetailRow } from './lists/DetailRow';
 export { GroupedList, type ListSection } from './lists/GroupedList';
 export { ListGroup } from './lists/ListGroup';
 export { ListItem } from './lists/ListItem';
+export { useExitDelay } from './lists/useExitDelay';
 
 export { ActionSheet, type SheetAction } from './overlays/ActionSheet';
 export { BottomSheet } from './overlays/BottomSheet';

@@ -112,6 +112,17 @@ describe('filters', () => {
     expect(screen.queryByText(LEAD.companyName)).toBeNull();
   });
 
+  test('the owner filter can be cleared after the user loses the agent role', async () => {
+    const records = { leads: [LEAD, OTHER_AGENT_LEAD] };
+    const { receiveChanges } = await renderScreen('Tabs', { screen: 'Funnel' }, { records });
+    await receiveChanges({ users: [{ ...AGENT, roles: ['member'] }] });
+    await pressControl('button', 'Filter leads');
+
+    await pressControl('radio', "Everyone's leads");
+
+    expect(screen.getByRole('button', { name: 'Show 2 leads' })).toBeOnTheScreen();
+  });
+
   test('a filter that hides every lead offers to show them all', async () => {
     await renderFunnel([OTHER_AGENT_LEAD]);
 

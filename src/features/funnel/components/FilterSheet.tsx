@@ -22,6 +22,8 @@ export function FilterSheet({
 }: FilterSheetProps): ReactNode {
   const { t } = useTranslation(['funnel', 'leads']);
   const user = useAppSelector(selectCurrentUser);
+  // `filter.ownerId` stays set when a sync removes the user's agent role.
+  const showsOwnerFilter = canEditLeads(user) || filter.ownerId !== null;
 
   return (
     <BottomSheet
@@ -30,7 +32,7 @@ export function FilterSheet({
       onClose={onClose}
       footer={<Button label={t('filter.apply', { count: matchCount })} onPress={onClose} />}
     >
-      {canEditLeads(user) && (
+      {showsOwnerFilter && (
         <ChipGroup
           label={t('filter.owner')}
           options={[

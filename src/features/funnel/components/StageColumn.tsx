@@ -2,13 +2,20 @@ import { FlashList } from '@shopify/flash-list';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Stage } from '../../../shared/api';
+import type { LeadRecord, Stage } from '../../../shared/api';
 import { formatAmount, formatNumber } from '../../../shared/lib';
 import { useThemedStyles, type Theme } from '../../../shared/theme';
-import { AppText, Badge, Card, IconCircle, useRefreshControl, useScreenLayout } from '../../../shared/ui';
+import {
+  AppText,
+  Badge,
+  Card,
+  IconCircle,
+  useExitDelay,
+  useRefreshControl,
+  useScreenLayout,
+} from '../../../shared/ui';
 import { useForceSync } from '../../../sync';
 import { STAGE_ICONS, STAGE_TONES } from '../../leads';
-import { useExitingLead } from '../hooks/useExitingLead';
 import type { FunnelColumn } from '../model/funnel';
 import { LeadCard } from './LeadCard';
 
@@ -32,7 +39,12 @@ export const StageColumn = memo(function StageColumn({
   const styles = useThemedStyles(createStyles);
   const { contentBottomPadding } = useScreenLayout();
   const refreshControl = useRefreshControl(useForceSync());
-  const { visibleLeads, exitingLeadId } = useExitingLead(column.leads, movingLeadId);
+  const isMovingLead = (lead: LeadRecord): boolean => lead.id === movingLeadId;
+  const visibleLeads = useExitDelay(
+    column.leads,
+    (previousLeads) => previousLeads.some(isMovingLead) && !column.leads.some(isMovingLead),
+  );
+  const exitingLeadId = visibleLeads === column.leads ? null : movingLeadId;
 
   return (
     <View role="tabpanel" aria-label={t(`stages.${column.stage}`)} style={[styles.column, { width }]}>

@@ -14,14 +14,14 @@ interface StagePager {
   scrollToStage(stage: Stage): void;
 }
 
-/** Keeps `selectedStage` in step with a horizontal `ScrollView` that has one column for each stage. */
+/** Synchronizes `selectedStage` with a horizontal `ScrollView` that has one column for each stage. */
 export function useStagePager(): StagePager {
   const isMotionReduced = useReducedMotion();
   const columnWidth = useWindowDimensions().width - NEXT_COLUMN_VISIBLE_WIDTH;
   const [selectedStage, setSelectedStage] = useState<Stage>(STAGES[0]);
   const scrollViewRef = useRef<ScrollView>(null);
-  // Set during `scrollToStage`, so that the stages on the way are not selected in turn.
-  const targetStage = useRef<Stage | null>(null);
+  // Set during `scrollToStage`, so that scroll events do not select the intermediate stages.
+  const targetStageRef = useRef<Stage | null>(null);
 
   const alignColumn = (stage: Stage, isAnimated: boolean): void => {
     scrollViewRef.current?.scrollTo({ x: STAGES.indexOf(stage) * columnWidth, animated: isAnimated });
@@ -32,15 +32,15 @@ export function useStagePager(): StagePager {
   useLayoutEffect(() => realignSelectedColumn(), [columnWidth]);
 
   const scrollToStage = (stage: Stage): void => {
-    targetStage.current = stage === selectedStage ? null : stage;
+    targetStageRef.current = stage === selectedStage ? null : stage;
     setSelectedStage(stage);
     alignColumn(stage, !isMotionReduced);
   };
 
   const trackVisibleStage: ScrollViewProps['onScroll'] = ({ nativeEvent }) => {
     const visibleStage = STAGES[Math.round(nativeEvent.contentOffset.x / columnWidth)];
-    if (visibleStage && (targetStage.current === null || targetStage.current === visibleStage)) {
-      targetStage.current = null;
+    if (visibleStage && (targetStageRef.current === null || targetStageRef.current === visibleStage)) {
+      targetStageRef.current = null;
       setSelectedStage(visibleStage);
     }
   };
@@ -57,7 +57,7 @@ export function useStagePager(): StagePager {
     contentContainerStyle: { paddingRight: NEXT_COLUMN_VISIBLE_WIDTH },
     onScroll: trackVisibleStage,
     onScrollBeginDrag: () => {
-      targetStage.current = null;
+      targetStageRef.current = null;
     },
   };
 

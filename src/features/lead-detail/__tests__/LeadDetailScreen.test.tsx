@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildLeadUpdate } from '../../../../tests/support/changes';
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   ADMIN,
   AGENT,
@@ -15,8 +16,16 @@ import {
 import type { StageChangeRecord } from '../../../shared/api';
 import { selectLeadsById } from '../../../store';
 import { saveChanges } from '../../../sync';
-import { pressButton, renderLead } from './renderLead';
+import { renderLead } from './renderLead';
 
+const WRITE_ACTIONS = [
+  'More actions',
+  'Stage: Prospect',
+  'New visit',
+  'New task',
+  'Attach',
+  'Send to committee',
+];
 const lead = buildLead();
 
 describe('the header', () => {
@@ -28,6 +37,20 @@ describe('the header', () => {
     expect(screen.getByText('Helena Prado · (11) 98765-4321')).toBeOnTheScreen();
     expect(screen.getByText('Owner: Rafael Moura')).toBeOnTheScreen();
     expect(screen.getByText('Prefers mornings.')).toBeOnTheScreen();
+  });
+
+  it('shows the company name in the top bar after scrolling', async () => {
+    await renderLead(lead);
+
+    await fireEventAsync.scroll(screen.getByText(lead.companyName), {
+      nativeEvent: {
+        contentOffset: { x: 0, y: 200 },
+        contentSize: { width: 390, height: 1000 },
+        layoutMeasurement: { width: 390, height: 500 },
+      },
+    });
+
+    expect(screen.getAllByRole('heading')[0]).toHaveTextContent(lead.companyName);
   });
 
   it('calls the contact', async () => {
@@ -48,26 +71,13 @@ describe('the header', () => {
   });
 
   it.each([
-    [
-      'an agent',
-      AGENT,
-      ['More actions', 'Stage: Prospect', 'New visit', 'New task', 'Attach', 'Send to committee'],
-    ],
+    ['an agent', AGENT, WRITE_ACTIONS],
     ['a committee member', VOTER, ['New task']],
     ['an admin', ADMIN, []],
   ])('offers %s only the permitted changes', async (_description, user, expectedActions) => {
-    const actions = [
-      'More actions',
-      'Stage: Prospect',
-      'New visit',
-      'New task',
-      'Attach',
-      'Send to committee',
-    ];
-
     await renderLead(lead, { user });
 
-    expect(actions.filter((name) => screen.queryByRole('button', { name }))).toEqual(expectedActions);
+    expect(WRITE_ACTIONS.filter((name) => screen.queryByRole('button', { name }))).toEqual(expectedActions);
   });
 
   it("explains why the lead's own change did not sync", async () => {
@@ -81,7 +91,7 @@ describe('the header', () => {
     ).toBeOnTheScreen();
   });
 
-  it('gives way to a message when someone else deletes the lead', async () => {
+  it('is replaced by a message when someone else deletes the lead', async () => {
     const { receiveChanges } = await renderLead(lead);
 
     await receiveChanges({ deletions: [{ collection: 'leads', id: lead.id }] });
@@ -169,7 +179,7 @@ describe('Activity', () => {
 });
 
 describe('deleting', () => {
-  it('says what goes with the lead', async () => {
+  it('lists the records that are deleted with the lead', async () => {
     const visits = [buildVisit({ leadId: lead.id }), buildVisit({ leadId: lead.id })];
     const documents = [buildDocument({ leadId: lead.id })];
     const { services } = await renderLead(lead, { records: { visits, documents } });

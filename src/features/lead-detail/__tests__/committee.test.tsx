@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildLeadUpdate } from '../../../../tests/support/changes';
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   AGENT,
   buildAgendaItem,
@@ -15,7 +16,7 @@ import {
 import type { CommitteeStatus, UserRecord } from '../../../shared/api';
 import type { AppStore } from '../../../store';
 import { saveChanges, syncRecords } from '../../../sync';
-import { pressButton, renderLead } from './renderLead';
+import { renderLead } from './renderLead';
 
 const lead = buildLead({ stage: 'proposal' });
 const lockedLead = { ...lead, stage: 'committee', isLocked: true } as const;
@@ -26,7 +27,7 @@ beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advance
 afterEach(() => jest.useRealTimers());
 
 describe('the Committee tab', () => {
-  function openTab(): Promise<void> {
+  function openCommitteeTab(): Promise<void> {
     return fireEventAsync.press(screen.getByRole('tab', { name: 'Committee' }));
   }
 
@@ -36,7 +37,7 @@ describe('the Committee tab', () => {
     const documents = [buildDocument({ leadId: lead.id, category: 'guarantee' })];
     await renderLead(lead, { records: { visits: [visit], mediaItems, documents } });
 
-    await openTab();
+    await openCommitteeTab();
 
     expect(screen.getByText('3 of 7')).toBeOnTheScreen();
     expect(screen.getByLabelText('Photos and videos: 2')).toBeOnTheScreen();
@@ -54,7 +55,7 @@ describe('the Committee tab', () => {
     const expectedTexts = ['Meeting of 22 Jan 2027', 'Earlier meetings', 'High leverage'];
     await renderLead(lockedLead, { records: { committees: [committee], agendaItems: [rejectedItem, item] } });
 
-    await openTab();
+    await openCommitteeTab();
 
     const texts = screen.getAllByText(new RegExp(expectedTexts.join('|')));
     expect(texts.map((text) => text.props.children)).toEqual(expectedTexts);
@@ -64,7 +65,7 @@ describe('the Committee tab', () => {
     const { navigation } = await renderLead(lockedLead, {
       records: { committees: [committee], agendaItems: [item] },
     });
-    await openTab();
+    await openCommitteeTab();
 
     await pressButton('Open dossier');
 
@@ -172,7 +173,7 @@ describe('sending to committee', () => {
 });
 
 describe('withdrawing from committee', () => {
-  const name = 'Withdraw from committee';
+  const buttonName = 'Withdraw from committee';
 
   function renderLeadInCommittee(user: UserRecord, status: CommitteeStatus) {
     return renderLead(lockedLead, {
@@ -184,12 +185,12 @@ describe('withdrawing from committee', () => {
   it.each([
     ['the owner before the meeting', AGENT, 'scheduled'],
     ['a secretary during the meeting', SECRETARY, 'in_session'],
-  ] as const)('is open to %s', async (_description, user, status) => {
+  ] as const)('is allowed for %s', async (_description, user, status) => {
     const route = `POST /agenda-items/${item.id}/withdraw`;
     const { server } = await renderLeadInCommittee(user, status);
     server.setResponse(route, { ...item, status: 'withdrawn' });
 
-    await pressButton(name);
+    await pressButton(buttonName);
 
     expect(server.listRequestBodies(route)).toHaveLength(1);
   });
@@ -197,7 +198,7 @@ describe('withdrawing from committee', () => {
   it('is disabled for the owner during the meeting', async () => {
     await renderLeadInCommittee(AGENT, 'in_session');
 
-    expect(screen.getByRole('button', { name })).toBeDisabled();
+    expect(screen.getByRole('button', { name: buttonName })).toBeDisabled();
     expect(screen.getByText(/only a secretary can withdraw/)).toBeOnTheScreen();
   });
 
@@ -207,6 +208,6 @@ describe('withdrawing from committee', () => {
   ])('is hidden from %s', async (_description, user) => {
     await renderLeadInCommittee(user, 'scheduled');
 
-    expect(screen.queryByRole('button', { name })).toBeNull();
+    expect(screen.queryByRole('button', { name: buttonName })).toBeNull();
   });
 });

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError, type CommitteeRecord, type LeadRecord } from '../../../shared/api';
-import { formatDate, formatTime } from '../../../shared/lib';
 import { showToast, useConfirmation } from '../../../shared/ui';
 import { useAppDispatch } from '../../../store';
+import { formatSchedule } from '../model/schedule';
 import { sendToCommittee } from '../model/sendToCommittee';
 
 interface CommitteeSubmission {
@@ -42,8 +42,4 @@ export function useSendToCommittee(lead: LeadRecord, onSent: () => void): Commit
   }
 
   return { isSending, confirmAndSend };
-}
-
-function formatSchedule({ scheduledAt }: CommitteeRecord): { date: string; time: string } {
-  return { date: formatDate(scheduledAt), time: formatTime(scheduledAt) };
 }

@@ -7,7 +7,7 @@ import {
   type RootState,
 } from '../../../store';
 
-/** What a committee expects to find in a dossier, in display order. None of it is required. */
+/** The checklist's rows, in display order. `sendToCommittee` requires none of them. */
 export const DOSSIER_PARTS = [
   'statements',
   'visits',

@@ -11,7 +11,7 @@ import {
 import { forceSync, sendOnlineWrite, syncRecords } from '../../../sync';
 import { getDayStartMs } from '../../tasks';
 
-/** Predicts the server's choice: the earliest meeting still scheduled for today or later. */
+/** Mirrors the server's rule: the earliest meeting still scheduled for today or later. */
 export function selectNextCommittee(state: RootState, now: Date): CommitteeRecord | undefined {
   const todayStartMs = getDayStartMs(now);
   return [...selectCommitteesById(state).values()]
@@ -19,7 +19,7 @@ export function selectNextCommittee(state: RootState, now: Date): CommitteeRecor
     .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt))[0];
 }
 
-/** Resolves with the meeting that the server chose, or undefined if it has not reached this phone yet. */
+/** Resolves with the meeting of the new agenda item, or undefined if that meeting has not synced yet. */
 export function sendToCommittee(leadId: string): AppThunk<Promise<CommitteeRecord | undefined>> {
   return async (dispatch, getState) => {
     // Sending copies and locks the lead's figures, so an edit that arrived later would be refused.
@@ -37,7 +37,7 @@ export function sendToCommittee(leadId: string): AppThunk<Promise<CommitteeRecor
   };
 }
 
-/** Files do not count: they join the dossier whenever their upload finishes. */
+/** Ignores file entries, which the server also accepts for a locked lead. */
 function selectHasUnsentChanges(state: RootState, leadId: string): boolean {
   return findRelatedEntries(selectEntries(state), [leadId]).filter(isRecordEntry).some(isInEffect);
 }

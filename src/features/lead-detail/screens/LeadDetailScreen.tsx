@@ -6,10 +6,13 @@ import { selectCurrentUser, selectLeadsById, useAppSelector } from '../../../sto
 import { canEditLeads } from '../../leads';
 import { SendFooter } from '../components/committee/SendFooter';
 import { WithdrawFooter } from '../components/committee/WithdrawFooter';
-import { LeadContent, type LeadContentProps } from '../components/LeadContent';
+import { LeadContent, type LeadTabProps } from '../components/LeadContent';
 import { LeadMenu } from '../components/LeadMenu';
 import { selectOpenItem } from '../model/agendaItems';
 import { selectWithdrawalPermission } from '../model/withdrawal';
+
+// Beyond this scroll offset the company name in `LeadSummary` is clipped, so the top bar shows it.
+const COMPANY_NAME_OFFSET = 40;
 
 export function LeadDetailScreen({ navigation, route }: ScreenProps<'LeadDetail'>): ReactNode {
   const { t } = useTranslation('leadDetail');
@@ -24,7 +27,7 @@ export function LeadDetailScreen({ navigation, route }: ScreenProps<'LeadDetail'
   );
 }
 
-function LeadScreen({ lead, tab, onTabChange }: LeadContentProps): ReactNode {
+function LeadScreen({ lead, tab, onTabChange }: LeadTabProps): ReactNode {
   const { t } = useTranslation(['leadDetail', 'common']);
   const canEdit = canEditLeads(useAppSelector(selectCurrentUser));
   const openItem = useAppSelector((state) => selectOpenItem(state, lead.id));
@@ -32,6 +35,7 @@ function LeadScreen({ lead, tab, onTabChange }: LeadContentProps): ReactNode {
     (state) => openItem && selectWithdrawalPermission(state, openItem),
   );
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [showsCompanyName, setShowsCompanyName] = useState(false);
 
   function renderFooter(): ReactNode {
     if (openItem) {
@@ -48,8 +52,18 @@ function LeadScreen({ lead, tab, onTabChange }: LeadContentProps): ReactNode {
     />
   );
   return (
-    <Screen topBar={<TopBar title={t('title')} actions={canEdit && menuButton} />} footer={renderFooter()}>
-      <LeadContent lead={lead} tab={tab} onTabChange={onTabChange} />
+    <Screen
+      topBar={
+        <TopBar title={showsCompanyName ? lead.companyName : t('title')} actions={canEdit && menuButton} />
+      }
+      footer={renderFooter()}
+    >
+      <LeadContent
+        lead={lead}
+        tab={tab}
+        onTabChange={onTabChange}
+        onScroll={({ nativeEvent }) => setShowsCompanyName(nativeEvent.contentOffset.y > COMPANY_NAME_OFFSET)}
+      />
       <LeadMenu lead={lead} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
     </Screen>
   );

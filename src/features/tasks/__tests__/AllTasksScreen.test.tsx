@@ -44,7 +44,7 @@ it('returns a reopened task to the upcoming list', async () => {
   await screen.findByText('Task reopened');
   await openTab('Upcoming');
 
-  expect(screen.getByRole('checkbox', { name: 'Finished last' })).not.toBeChecked();
+  expect(await screen.findByRole('checkbox', { name: 'Finished last', checked: false })).toBeOnTheScreen();
 });
 
 it('explains an empty list', async () => {

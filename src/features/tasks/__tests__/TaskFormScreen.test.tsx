@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildLead, buildTask } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { selectTasksById, type AppStore } from '../../../store';
@@ -13,12 +14,8 @@ function listTasks(store: AppStore) {
   return [...selectTasksById(store.getState()).values()];
 }
 
-function typeTitle(title: string): Promise<void> {
-  return fireEventAsync.changeText(screen.getByLabelText('Title'), title);
-}
-
-function pressControl(role: 'button' | 'radio', name: string): Promise<void> {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
+function selectOption(name: string): Promise<void> {
+  return fireEventAsync.press(screen.getByRole('radio', { name }));
 }
 
 function enableReminder(): Promise<void> {
@@ -26,7 +23,7 @@ function enableReminder(): Promise<void> {
 }
 
 async function saveTask(): Promise<void> {
-  await pressControl('button', 'Save task');
+  await pressButton('Save task');
   await screen.findByText(/^Task saved/);
 }
 
@@ -37,9 +34,9 @@ it('saves a new task for a lead while offline', async () => {
     { leadId: lead.id },
     { records: { leads: [lead] }, isOffline: true },
   );
-  await typeTitle('Visit the plant');
-  await pressControl('radio', 'High');
-  await pressControl('radio', 'Tomorrow');
+  await fillField('Title', 'Visit the plant');
+  await selectOption('High');
+  await selectOption('Tomorrow');
 
   await saveTask();
 
@@ -48,20 +45,20 @@ it('saves a new task for a lead while offline', async () => {
   ]);
 });
 
-it('asks for a title', async () => {
+it('requires a title', async () => {
   await renderScreen('TaskForm', {});
 
-  await pressControl('button', 'Save task');
+  await pressButton('Save task');
 
   expect(await screen.findByText('Enter a title for the task.')).toBeOnTheScreen();
 });
 
 it('keeps the form when the phone cannot store the task', async () => {
   const { services } = await renderScreen('TaskForm', {});
-  await typeTitle('Visit the plant');
+  await fillField('Title', 'Visit the plant');
   services.keyValueStore.failsWrites = true;
 
-  await pressControl('button', 'Save task');
+  await pressButton('Save task');
 
   expect(await screen.findByText(/could not be saved on the phone/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Visit the plant');
@@ -73,7 +70,7 @@ it('saves the typed text as a new task when the task is deleted elsewhere', asyn
     { taskId: task.id },
     { records: { tasks: [task] } },
   );
-  await typeTitle('Call back about the rate');
+  await fillField('Title', 'Call back about the rate');
   await receiveChanges({ deletions: [{ collection: 'tasks', id: task.id }] });
 
   await saveTask();
@@ -87,14 +84,23 @@ it('says that a task deleted earlier is no longer available', async () => {
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
-it('deletes the task and leaves', async () => {
+it('does not offer to open a linked lead that no longer exists', async () => {
+  const tasks = [{ ...task, leadId: 'deleted-lead-id' }];
+
+  await renderScreen('TaskForm', { taskId: task.id }, { records: { tasks } });
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(task.title);
+  expect(screen.queryByRole('button', { name: 'Open lead' })).toBeNull();
+});
+
+it('deletes the task and closes the form', async () => {
   const { store, navigation } = await renderScreen(
     'TaskForm',
     { taskId: task.id },
     { records: { tasks: [task] } },
   );
 
-  await pressControl('button', 'Delete task');
+  await pressButton('Delete task');
 
   await waitFor(() => expect(navigation.getCurrentRoute()?.name).toBe('Today'));
   expect(listTasks(store)).toEqual([]);
@@ -111,7 +117,7 @@ describe('the reminder', () => {
     expect(services.reminderScheduler.scheduledReminders).toMatchObject([{ title: 'Call back' }]);
   });
 
-  it('comes with a warning when notifications are denied', async () => {
+  it('shows a warning when notifications are denied', async () => {
     const { services } = await renderScreen('TaskForm', {});
     services.reminderScheduler.permission = 'denied';
 
@@ -120,7 +126,7 @@ describe('the reminder', () => {
     expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('loses its warning after notifications are allowed in the system settings', async () => {
+  it('hides its warning after notifications are allowed in the system settings', async () => {
     const { services } = await renderScreen('TaskForm', {});
     services.reminderScheduler.permission = 'denied';
     await enableReminder();

@@ -25,7 +25,7 @@ async function renderApp(permission: PermissionStatus = 'granted') {
 }
 
 describe('scheduling', () => {
-  it('covers only the tasks that ask for a reminder', async () => {
+  it('includes only the tasks whose reminder is enabled', async () => {
     const { scheduler } = await renderApp();
 
     expect(scheduler.scheduledReminders).toEqual([
@@ -66,7 +66,7 @@ describe('scheduling', () => {
     expect(scheduler.scheduledReminders).toMatchObject([{ body: 'Prazo: 14:30 · Transportes Ipê' }]);
   });
 
-  it('asks for permission when a reminder was set on another phone', async () => {
+  it('requests permission when a reminder was set on another phone', async () => {
     const { scheduler } = await renderApp('undetermined');
 
     expect(scheduler.scheduledReminders).toHaveLength(1);

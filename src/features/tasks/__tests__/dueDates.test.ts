@@ -7,8 +7,8 @@ it.each([
   ['2027-01-08T00:00', false],
   ['2027-01-08T09:00', false],
   ['2027-01-09T00:00', false],
-])('on the morning of 8 January, a task due %s is overdue: %s', (dueAt, expected) => {
-  expect(isOverdue(dueAt, new Date('2027-01-08T09:41'))).toBe(expected);
+])('on the morning of 8 January, a task due %s is overdue: %s', (dueAt, expectedResult) => {
+  expect(isOverdue(dueAt, new Date('2027-01-08T09:41'))).toBe(expectedResult);
 });
 
 it.each([

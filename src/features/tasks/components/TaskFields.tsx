@@ -3,8 +3,10 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../../shared/navigation';
 import { Button, Card, FormChipGroup, FormSwitchRow, FormTextField } from '../../../shared/ui';
+import { useAppSelector } from '../../../store';
 import { LeadPickerField } from '../../leads';
 import { PRIORITIES } from '../model/priorities';
+import { selectLinkedLead } from '../model/selectors';
 import type { TaskFormValues } from '../model/taskForm';
 import { ScheduleFields } from './ScheduleFields';
 
@@ -19,6 +21,7 @@ export function TaskFields({ control, isNewTask }: TaskFieldsProps): ReactNode {
   const {
     field: { value: leadId, onChange: setLeadId },
   } = useController({ control, name: 'leadId' });
+  const lead = useAppSelector((state) => selectLinkedLead(state, leadId));
 
   return (
     <>
@@ -42,13 +45,13 @@ export function TaskFields({ control, isNewTask }: TaskFieldsProps): ReactNode {
       <ScheduleFields control={control} />
       <Card>
         <LeadPickerField label={t('form.lead')} value={leadId} onChange={setLeadId} />
-        {!isNewTask && leadId !== null && (
+        {!isNewTask && lead && (
           <Button
             label={t('openLead')}
             variant="tinted"
             trailingIcon="chevron-right"
             isCompact
-            onPress={() => navigation.navigate('LeadDetail', { leadId })}
+            onPress={() => navigation.navigate('LeadDetail', { leadId: lead.id })}
           />
         )}
       </Card>

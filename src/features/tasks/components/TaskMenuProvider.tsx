@@ -7,7 +7,7 @@ const OpenTaskMenuContext = createContext<OpenTaskMenu | null>(null);
 
 /** Hosts one menu for all the task rows below it, because a virtualized row can unmount at any time. */
 export function TaskMenuProvider({ children }: { children: ReactNode }): ReactNode {
-  // The target outlives `isVisible`, so that the sheet keeps its content while it closes.
+  // `target` is retained when `isVisible` becomes false, so that the sheet keeps its content while it closes.
   const [target, setTarget] = useState<TaskMenuTarget | null>(null);
   const [isVisible, setIsVisible] = useState(false);
 

@@ -1,15 +1,15 @@
-import { memo, useState, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import type { TaskRecord } from '../../../shared/api';
 import { useDeviceServices } from '../../../shared/device';
 import { useTheme } from '../../../shared/theme';
 import { Badge, ListItem } from '../../../shared/ui';
-import { selectSyncState, useAppSelector } from '../../../store';
+import { selectSyncState, selectTasksById, useAppSelector } from '../../../store';
 import { SyncStateBadge } from '../../../sync';
 import { useTaskActions } from '../hooks/useTaskActions';
 import { PRIORITY_TONES } from '../model/priorities';
-import { selectLinkedLead } from '../model/selectors';
+import { hasCompletionChanged, selectLinkedLead } from '../model/selectors';
 import { TaskCheckbox } from './TaskCheckbox';
 import { useOpenTaskMenu } from './TaskMenuProvider';
 import { TaskSubtitle } from './TaskSubtitle';
@@ -17,11 +17,11 @@ import { TaskSubtitle } from './TaskSubtitle';
 interface TaskRowProps {
   task: TaskRecord;
   showsLead?: boolean;
-  /** For a list whose sections name the day. An overdue task still shows its own. */
+  /** For a list whose section titles show the day. Ignored for an overdue task. */
   hidesDay?: boolean;
 }
 
-/** Requires a `TaskMenuProvider`. */
+/** Must be rendered in a `TaskList`. */
 export const TaskRow = memo(function TaskRow({
   task,
   showsLead = false,
@@ -34,21 +34,13 @@ export const TaskRow = memo(function TaskRow({
   const openTaskMenu = useOpenTaskMenu();
   const lead = useAppSelector((state) => (showsLead ? selectLinkedLead(state, task.leadId) : undefined));
   const hasSyncFailed = useAppSelector((state) => selectSyncState(state, task.id) === 'failed');
-  const exitDurationMs = useReducedMotion() ? 0 : motion.durationMs;
-  // An id rather than a flag, because the list can recycle this row for another task.
-  const [exitingTaskId, setExitingTaskId] = useState<string | null>(null);
-  const isExiting = exitingTaskId === task.id;
+  const isExiting = useAppSelector((state) => hasCompletionChanged(task, selectTasksById(state)));
 
-  // Saving removes the row from its section at once, so the animation runs first.
-  function animateAndToggle(): void {
+  function toggleTask(): void {
     if (!task.done) {
       haptics.playSuccess();
     }
-    setExitingTaskId(task.id);
-    setTimeout(async () => {
-      await toggleCompletion(task);
-      setExitingTaskId(null);
-    }, exitDurationMs);
+    void toggleCompletion(task);
   }
 
   return (
@@ -57,7 +49,7 @@ export const TaskRow = memo(function TaskRow({
         opacity: isExiting ? 0 : 1,
         transform: [{ translateX: isExiting ? spacing.xl : 0 }],
         transitionProperty: ['opacity', 'transform'],
-        transitionDuration: exitDurationMs,
+        transitionDuration: motion.durationMs,
         transitionTimingFunction: 'ease-in',
       }}
     >
@@ -71,7 +63,7 @@ export const TaskRow = memo(function TaskRow({
             tone={PRIORITY_TONES[task.priority]}
             isChecked={isExiting ? !task.done : task.done}
             isDisabled={isExiting}
-            onPress={animateAndToggle}
+            onPress={toggleTask}
           />
         }
         trailing={

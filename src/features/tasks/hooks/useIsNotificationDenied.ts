@@ -10,7 +10,7 @@ export function useIsNotificationDenied(): boolean {
   const [isDenied, setIsDenied] = useState(false);
 
   useEffect(() => {
-    // A permission that cannot be read schedules no reminder either.
+    // A rejected `permission` counts as denied, because no reminder is scheduled in either case.
     const trackPermission = (permission: Promise<PermissionStatus>): void =>
       void permission.then(
         (status) => setIsDenied(status !== 'granted'),

@@ -13,7 +13,7 @@ export function getDayStartMs(date: Date | number): number {
   return new Date(date).setHours(0, 0, 0, 0);
 }
 
-/** A task becomes overdue when its day ends, not when its time passes. */
+/** True if `dueAt` is on a day before that of `now`. An earlier time on the same day is not overdue. */
 export function isOverdue(dueAt: string, now: Date | number): boolean {
   return Date.parse(dueAt) < getDayStartMs(now);
 }

@@ -4,7 +4,7 @@ import { formatTime } from '../../../shared/lib';
 import { selectTasksById, type AppThunk, type RootState } from '../../../store';
 import { selectLinkedLead } from './selectors';
 
-/** Makes the phone's reminders match the open tasks, in the current language. */
+/** Replaces the scheduled reminders with those of the open tasks, in the current language. */
 export function scheduleReminders(): AppThunk {
   return (_dispatch, getState, { services }) =>
     services.reminderScheduler.replaceReminders(buildReminders(getState()), getChannelName());
@@ -16,7 +16,7 @@ export function requestReminderPermission(): AppThunk<Promise<PermissionStatus>>
     services.reminderScheduler.requestPermission(getChannelName());
 }
 
-/** Covers reminders that were set on another phone, for which no form on this one has asked. */
+/** Requests the notification permission for future reminders that were set on another phone. */
 export function enableSyncedReminders(): AppThunk {
   return async (dispatch, getState) => {
     if (buildReminders(getState()).some(({ triggerAt }) => triggerAt.getTime() > Date.now())) {

@@ -26,9 +26,17 @@ export function selectLinkedLead(state: RootState, leadId: string | null): LeadR
   return leadId === null ? undefined : selectLeadsById(state).get(leadId);
 }
 
+/** True if `previousTask` is done and its current record in `tasksById` is open, or the reverse. */
+export function hasCompletionChanged(
+  previousTask: TaskRecord,
+  tasksById: ReadonlyMap<string, TaskRecord>,
+): boolean {
+  return tasksById.get(previousTask.id)?.done === !previousTask.done;
+}
+
 export const selectNextLeadTask = createSelector([selectLeadTasks], (tasks) => listOpenTasks(tasks)[0]);
 
-/** Tasks are private, so only the owner's phone can tell that a lead in progress has none. */
+/** Tasks are private, so the absence of a task is known only for the current user's own leads. */
 export function selectRequiresNextTask(state: RootState, leadId: string): boolean {
   const lead = selectLeadsById(state).get(leadId);
   return lead?.ownerId === selectCurrentUser(state).id && !isClosedStage(lead.stage);

@@ -21,7 +21,7 @@ export interface TaskFormValues {
   done: boolean;
 }
 
-/** What a form opened with. Later changes in the store do not alter it. */
+/** The records and values from when the form opened. Later store updates do not change it. */
 export interface TaskFormSnapshot {
   task: TaskRecord | undefined;
   replacesEntryId: string | undefined;
@@ -43,7 +43,7 @@ export function buildFormSnapshot(state: RootState, params: StackRoutes['TaskFor
   const entry = selectEntry(state, params.entryId);
   const taskId = params.taskId ?? entry?.recordId;
   const task = taskId === undefined ? undefined : selectTasksById(state).get(taskId);
-  // A refused creation needs no overlay or replacement: it is `task`, and the outbox folds an edit into it.
+  // A refused creation needs no overlay or replacement: it is `task`, and the outbox merges an edit into it.
   const refusedUpdate = entry?.op === 'updateTask' ? entry : undefined;
 
   const { title, priority, dueAt, leadId, reminder, done } = {
@@ -74,7 +74,7 @@ export function selectWasTaskDeleted(state: RootState, { task, replacesEntryId }
   return task ? !selectTasksById(state).has(task.id) : replacesEntryId !== undefined;
 }
 
-/** Updates the task that the form opened with. If there is none, or it is gone, creates `newTaskId`. */
+/** Updates `snapshot.task`. If it is undefined or has been deleted, creates the task `newTaskId`. */
 export function saveTask(
   snapshot: TaskFormSnapshot,
   newTaskId: string,

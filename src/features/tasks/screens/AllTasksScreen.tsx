@@ -2,10 +2,10 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatLongDate, useNow } from '../../../shared/lib';
 import type { ScreenProps } from '../../../shared/navigation';
-import { CreateButton, EmptyView, GroupedList, Screen, SegmentedControl, TopBar } from '../../../shared/ui';
+import { CreateButton, EmptyView, Screen, SegmentedControl, TopBar } from '../../../shared/ui';
 import { useAppSelector } from '../../../store';
 import { FirstSyncGate, useForceSync } from '../../../sync';
-import { TaskMenuProvider } from '../components/TaskMenuProvider';
+import { TaskList } from '../components/TaskList';
 import { TaskRow } from '../components/TaskRow';
 import { getDayStartMs } from '../model/dueDates';
 import { selectCompletedTaskGroups, selectOpenTaskGroups, type TaskGroup } from '../model/selectors';
@@ -38,31 +38,29 @@ export function AllTasksScreen({ navigation }: ScreenProps<'AllTasks'>): ReactNo
         <CreateButton label={t('newTask')} onPress={() => navigation.navigate('TaskForm', {})} />
       }
     >
-      <TaskMenuProvider>
-        <GroupedList
-          sections={sections}
-          getItemKey={(task) => task.id}
-          renderItem={(task) => <TaskRow task={task} showsLead hidesDay />}
-          onRefresh={forceSync}
-          header={
-            <SegmentedControl<TaskListTab>
-              label={t('list.title')}
-              options={TABS.map((value) => ({ value, label: t(`list.${value}.tab`) }))}
-              value={tab}
-              onChange={setTab}
+      <TaskList
+        sections={sections}
+        getItemKey={(task) => task.id}
+        renderItem={(task) => <TaskRow task={task} showsLead hidesDay />}
+        onRefresh={forceSync}
+        header={
+          <SegmentedControl<TaskListTab>
+            label={t('list.title')}
+            options={TABS.map((value) => ({ value, label: t(`list.${value}.tab`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        }
+        empty={
+          <FirstSyncGate>
+            <EmptyView
+              icon={tab === 'upcoming' ? 'calendar' : 'check-circle'}
+              title={t(`list.${tab}.emptyTitle`)}
+              message={t(`list.${tab}.emptyMessage`)}
             />
-          }
-          empty={
-            <FirstSyncGate>
-              <EmptyView
-                icon={tab === 'upcoming' ? 'calendar' : 'check-circle'}
-                title={t(`list.${tab}.emptyTitle`)}
-                message={t(`list.${tab}.emptyMessage`)}
-              />
-            </FirstSyncGate>
-          }
-        />
-      </TaskMenuProvider>
+          </FirstSyncGate>
+        }
+      />
     </Screen>
   );
 }

@@ -1,9 +1,9 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { listTaskTitles } from '../../../../tests/support/listRows';
 import { ADMIN, buildLead, buildTask } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import type { TaskRecord } from '../../../shared/api';
-import { selectTasksById } from '../../../store';
+import { selectEntries, selectTasksById } from '../../../store';
 import { TaskCheckbox } from '../../tasks/components/TaskCheckbox';
 
 // Each render of a row renders its checkbox, whose calls therefore identify the rendered rows.
@@ -93,12 +93,22 @@ describe('the list', () => {
 });
 
 describe('completing a task', () => {
+  it('is saved while its row is still animating out', async () => {
+    const { store } = await renderToday([task]);
+    jest.useFakeTimers({ now: Date.now(), advanceTimers: false });
+
+    await fireEventAsync.press(screen.getByRole('checkbox', { name: task.title }));
+
+    expect(selectEntries(store.getState())).toMatchObject([{ recordId: task.id, payload: { done: true } }]);
+    expect(screen.getByRole('checkbox', { name: task.title })).toBeChecked();
+  });
+
   it('removes it from the list', async () => {
     await renderToday([task]);
 
     await completeTask(task.title);
 
-    expect(listTaskTitles()).toEqual([]);
+    await waitFor(() => expect(listTaskTitles()).toEqual([]));
   });
 
   it('plays a haptic effect', async () => {

@@ -2,11 +2,11 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatLongDate, useNow } from '../../../shared/lib';
 import { useStackNavigation } from '../../../shared/navigation';
-import { CreateButton, GroupedList, IconButton, LargeTopBar, Screen } from '../../../shared/ui';
+import { CreateButton, IconButton, LargeTopBar, Screen } from '../../../shared/ui';
 import { selectHasSynced, useAppSelector } from '../../../store';
 import { FirstSyncGate, useForceSync } from '../../../sync';
 import { VotePromptCard } from '../../committees';
-import { getDayStartMs, selectCanManageTasks, TaskMenuProvider, TaskRow } from '../../tasks';
+import { getDayStartMs, selectCanManageTasks, TaskList, TaskRow } from '../../tasks';
 import { VisitDraftNotice } from '../../visits';
 import { DaySummary } from '../components/DaySummary';
 import { EmptyDay, ReadOnlyDay } from '../components/EmptyDay';
@@ -49,26 +49,24 @@ export function TodayScreen(): ReactNode {
         !isEmpty && <CreateButton label={t('addTask')} onPress={() => navigate('TaskForm', {})} />
       }
     >
-      <TaskMenuProvider>
-        <GroupedList
-          sections={sections}
-          getItemKey={(task) => task.id}
-          renderItem={(task) => <TaskRow task={task} showsLead />}
-          onRefresh={forceSync}
-          header={
-            <>
-              {canManageTasks && <DaySummary plan={plan} />}
-              <VotePromptCard />
-              <VisitDraftNotice />
-            </>
-          }
-          empty={
-            <FirstSyncGate>
-              {canManageTasks ? <EmptyDay nextTask={plan.nextTask} /> : <ReadOnlyDay />}
-            </FirstSyncGate>
-          }
-        />
-      </TaskMenuProvider>
+      <TaskList
+        sections={sections}
+        getItemKey={(task) => task.id}
+        renderItem={(task) => <TaskRow task={task} showsLead />}
+        onRefresh={forceSync}
+        header={
+          <>
+            {canManageTasks && <DaySummary plan={plan} />}
+            <VotePromptCard />
+            <VisitDraftNotice />
+          </>
+        }
+        empty={
+          <FirstSyncGate>
+            {canManageTasks ? <EmptyDay nextTask={plan.nextTask} /> : <ReadOnlyDay />}
+          </FirstSyncGate>
+        }
+      />
     </Screen>
   );
 }

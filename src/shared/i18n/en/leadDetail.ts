@@ -1,6 +1,5 @@
 export const leadDetail = {
   title: 'Lead',
-  unknownUser: 'Unknown user',
   callNotStarted: 'The call did not start. The number is {{phone}}.',
   header: {
     requested: 'Requested · {{product}}',

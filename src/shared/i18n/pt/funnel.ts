@@ -21,7 +21,7 @@ export const funnel: typeof english = {
       committee: 'Os leads enviados ao comitê aguardam a decisão aqui.',
       won: 'Para leads aprovados no comitê ou fechados pelo responsável.',
       lost: 'Os leads perdidos ficam aqui, cada um com seu motivo.',
-      client: 'Para empresas que já operam com vocês.',
+      client: 'Para empresas com operações já contratadas.',
     },
   },
   card: { moveAction: 'Mover para outra etapa', moveButton: 'Mover {{name}} para outra etapa' },
@@ -29,7 +29,7 @@ export const funnel: typeof english = {
     title: 'Filtrar leads',
     owner: 'Responsável',
     ownLeads: 'Meus leads',
-    allLeads: 'Leads de todos',
+    allLeads: 'Todos os leads',
     allProducts: 'Todos',
     apply_zero: 'Nenhum lead encontrado',
     apply_one: 'Ver 1 lead',
@@ -38,7 +38,7 @@ export const funnel: typeof english = {
   empty: {
     noLeads: {
       title: 'O funil está vazio',
-      agentMessage: 'Cadastre uma empresa e acompanhe do primeiro contato até o comitê.',
+      agentMessage: 'Cadastre uma empresa e acompanhe a negociação do primeiro contato ao comitê.',
       readerMessage: 'Os leads aparecem aqui assim que a equipe comercial os cadastrar.',
       action: 'Cadastrar lead',
     },

@@ -2,7 +2,6 @@ import type { leadDetail as english } from '../en/leadDetail';
 
 export const leadDetail: typeof english = {
   title: 'Lead',
-  unknownUser: 'Usuário desconhecido',
   callNotStarted: 'A ligação não foi iniciada. O número é {{phone}}.',
   header: {
     requested: 'Solicitado · {{product}}',
@@ -43,7 +42,7 @@ export const leadDetail: typeof english = {
     stageChange: 'De {{fromStage}} para {{toStage}}',
     emptyTitle: 'Nenhuma atividade ainda',
     emptyMessage: 'Visitas, tarefas e mudanças de etapa aparecem aqui.',
-    planNextStep: 'Planejar ação',
+    planNextStep: 'Criar tarefa',
   },
   dossier: {
     title: 'Dossiê',
@@ -68,7 +67,7 @@ export const leadDetail: typeof english = {
     nextMeeting: 'Próxima reunião: {{scheduledAt}}',
     title: 'Enviar ao comitê?',
     message:
-      '{{name}} entra na pauta de {{date}}, às {{time}}. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados enquanto o lead estiver no comitê.',
+      '{{name}} entra na pauta de {{date}}, às {{time}}. Etapa, valor, produto e CNPJ ou CPF ficam bloqueados enquanto o lead estiver em comitê.',
     confirm: 'Enviar',
     done: 'Enviado ao comitê',
     doneWithDate: 'Enviado para a reunião de {{date}}, às {{time}}',

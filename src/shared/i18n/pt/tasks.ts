@@ -6,7 +6,7 @@ export const tasks: typeof english = {
   deleteTask: 'Excluir tarefa',
   reopenTask: 'Reabrir tarefa',
   openLead: 'Abrir lead',
-  noNextTask: 'Sem próxima tarefa',
+  noNextTask: 'Sem tarefa',
   overdueTask: 'Tarefa atrasada',
   completedAt: 'Concluída · {{doneAt}}',
   priorities: { high: 'Alta', medium: 'Média', low: 'Baixa' },

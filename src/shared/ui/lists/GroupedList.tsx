@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useTheme, useThemedStyles, type Theme } from '../../theme';
 import { useScreenLayout } from '../layout/Screen';
 import { SectionTitle } from '../layout/SectionTitle';
@@ -28,7 +28,7 @@ interface GroupedListProps<Item> {
   /** Shown below `header` when no section has an item. */
   empty?: ReactNode;
   onRefresh?: RefreshHandler;
-  onEndReached?(): void;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** A virtualized list that draws the rows of each section as one card. */
@@ -40,7 +40,7 @@ export function GroupedList<Item>({
   footer,
   empty,
   onRefresh,
-  onEndReached,
+  onScroll,
 }: GroupedListProps<Item>): ReactNode {
   const { spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
@@ -72,7 +72,7 @@ export function GroupedList<Item>({
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
       refreshControl={refreshControl}
-      onEndReached={onEndReached}
+      onScroll={onScroll}
       // By default FlashList anchors the first visible row, which hides a row inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StageChangeRecord } from '../../../../shared/api';
-import { formatRelativeDateTime } from '../../../../shared/lib';
+import { formatRelativeDateTime, useNow } from '../../../../shared/lib';
 import { IconCircle, ListItem } from '../../../../shared/ui';
+import { useUserName } from '../../../../store';
 import { STAGE_TONES } from '../../../leads';
-import { useUserName } from '../../hooks/useUserName';
 
 interface StageChangeRowProps {
   stageChange: StageChangeRecord;
@@ -14,7 +14,8 @@ export const StageChangeRow = memo(function StageChangeRow({ stageChange }: Stag
   const { t } = useTranslation(['leadDetail', 'leads']);
   const { fromStage, toStage, lostReason, changedBy, changedAt } = stageChange;
   const userName = useUserName(changedBy);
-  const attribution = `${formatRelativeDateTime(changedAt)} · ${userName}`;
+  const now = useNow();
+  const attribution = `${formatRelativeDateTime(changedAt, now)} · ${userName}`;
 
   return (
     <ListItem

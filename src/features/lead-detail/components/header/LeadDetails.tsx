@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { LeadRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
 import { AppText, Card, Icon, Touchable, type IconName } from '../../../../shared/ui';
+import { useUserName } from '../../../../store';
 import { formatPhoneNumber } from '../../../leads';
-import { useUserName } from '../../hooks/useUserName';
 
 /** The contact, the owner and the notes. The notes start collapsed, to keep the tabs in view. */
 export function LeadDetails({ lead }: { lead: LeadRecord }): ReactNode {

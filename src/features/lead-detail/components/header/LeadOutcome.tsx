@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../../store';
 import { DecisionSummary } from '../../../committees';
 import { selectApprovedItem } from '../../model/agendaItems';
 
-/** Says why a lead was lost, or where its win came from. Renders nothing for a lead in progress. */
+/** Shows the lost reason of `lead`, or the source of its win. Renders nothing for a lead in progress. */
 export function LeadOutcome({ lead }: { lead: LeadRecord }): ReactNode {
   const { t } = useTranslation('leadDetail');
   const approvedItem = useAppSelector((state) => selectApprovedItem(state, lead));

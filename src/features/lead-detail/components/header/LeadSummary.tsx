@@ -48,8 +48,8 @@ export function LeadSummary({ lead }: { lead: LeadRecord }): ReactNode {
 
 const createStyles = ({ sizes, spacing }: Theme) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    texts: { flex: 1 },
+    row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+    texts: { flex: 1, alignSelf: 'center' },
     // The stage's touch target extends into the gaps around the row.
     stageRow: {
       zIndex: 1,
@@ -60,5 +60,11 @@ const createStyles = ({ sizes, spacing }: Theme) =>
       marginBottom: -(spacing.md + spacing.sm),
     },
     amountLabel: { flex: 1, paddingVertical: spacing.sm },
-    documentRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+    documentRow: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+      rowGap: spacing.xs,
+    },
   });

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate, formatTime } from '../../../../shared/lib';
 import { Notice } from '../../../../shared/ui';
 import { selectCommitteesById, useAppSelector } from '../../../../store';
 import { selectOpenItem } from '../../model/agendaItems';
+import { formatSchedule } from '../../model/schedule';
 
-/** Names the meeting for which a lead is locked. */
+/** Shows the meeting for which the lead `leadId` is locked. */
 export function LockNotice({ leadId }: { leadId: string }): ReactNode {
   const { t } = useTranslation('leadDetail');
   const openItem = useAppSelector((state) => selectOpenItem(state, leadId));
@@ -16,10 +16,7 @@ export function LockNotice({ leadId }: { leadId: string }): ReactNode {
   function getMessage(): string {
     if (!committee) return t('lock.decided');
     if (committee.status === 'in_session') return t('lock.inSession');
-    return t('lock.scheduled', {
-      date: formatDate(committee.scheduledAt),
-      time: formatTime(committee.scheduledAt),
-    });
+    return t('lock.scheduled', formatSchedule(committee));
   }
 
   return <Notice tone="violet" icon={committee ? 'users' : 'lock'} message={getMessage()} />;
