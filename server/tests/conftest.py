@@ -40,12 +40,19 @@ def mailer():
     return FakeMailer()
 
 
+@pytest.fixture(scope="session")
+def shared_app(tmp_path_factory, migrated_database_path):
+    """FastAPI builds an app's routes on its first request, which takes longer than most tests."""
+    data_directory = tmp_path_factory.mktemp("shared") / "data"
+    return create_app(create_settings(data_directory, migrated_database_path), mailer=None)
+
+
 @pytest.fixture
-def app(settings, mailer):
-    """The scheduler is not running, so a test calls each job that it needs."""
-    app = create_app(settings, mailer)
-    yield app
-    app.state.database.close()
+def app(shared_app, settings, mailer):
+    """`shared_app` with this test's database, settings and mailer. Its scheduler is not running."""
+    shared_app.state = create_app(settings, mailer).state
+    yield shared_app
+    shared_app.state.database.close()
 
 
 @pytest.fixture

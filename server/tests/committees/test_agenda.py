@@ -1,6 +1,5 @@
 from datetime import datetime
 from uuid import uuid4
-from zoneinfo import ZoneInfo
 
 import pytest
 
@@ -54,9 +53,8 @@ def test_meeting_earlier_in_the_local_day_still_takes_leads(
     time_machine, secretary_client, agent_client, lead
 ):
     # At 23:30 in São Paulo, the UTC date is already the next one.
-    local_time = datetime.now(ZoneInfo("America/Sao_Paulo")).replace(hour=23, minute=30)
-    committee = schedule_committee(secretary_client, local_time.replace(hour=9).isoformat())
-    time_machine.move_to(local_time.timestamp())
+    time_machine.move_to(datetime.fromisoformat("2026-03-10T23:30-03:00"))
+    committee = schedule_committee(secretary_client, "2026-03-10T09:00:00-03:00")
 
     assert send_to_committee(agent_client, lead).json()["committeeId"] == committee["id"]
 
