@@ -15,6 +15,8 @@ def build_alembic_config(database_path: Path) -> Config:
 
 def migrate_database(database_path: Path) -> None:
     database_path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
+    # An existing data directory may be readable by other users.
+    database_path.touch(mode=0o600)
     command.upgrade(build_alembic_config(database_path), "head")
 
 

@@ -69,6 +69,12 @@ def test_migrate_prepares_an_empty_directory(tmp_path, monkeypatch):
     assert run_command(*CREATE_ARGUMENTS).exit_code == 0
 
 
+def test_new_database_is_readable_only_by_its_owner(tmp_path):
+    run_command("migrate", ALCADA_DATA_DIRECTORY=str(tmp_path))
+
+    assert (tmp_path / "alcada.sqlite3").stat().st_mode & 0o777 == 0o600
+
+
 def test_printed_link_creates_the_first_admin(anonymous_client):
     url = read_printed_url(run_command(*CREATE_ARGUMENTS))
 
