@@ -4,6 +4,7 @@ from alcada.auth.router import router as auth_router
 from alcada.committees.agenda_router import router as agenda_router
 from alcada.committees.router import router as committees_router
 from alcada.console.router import router as console_router
+from alcada.console.unknown_route import handle_unknown_route
 from alcada.core.error_handlers import ErrorBody
 from alcada.documents.router import router as documents_router
 from alcada.leads.router import router as leads_router
@@ -37,3 +38,4 @@ def register_routes(app: FastAPI) -> None:
             generate_unique_id_function=lambda route: route.name,
         )
     app.mount("/static", create_static_app())
+    app.exception_handler(404)(handle_unknown_route)

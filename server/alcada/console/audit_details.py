@@ -9,6 +9,7 @@ from alcada.console.formatting import MISSING_VALUE, Formatter
 from alcada.console.rendering import renderer
 from alcada.core.i18n import load_messages
 from alcada.leads.document_number import format_document_number
+from alcada.leads.phone_number import format_phone_number
 from alcada.scoring.schemas import FinancialFigures
 
 AMOUNT_FIELDS = {"requested_amount", "approved_amount", *FinancialFigures.model_fields}
@@ -77,6 +78,8 @@ class DetailFormatter(Formatter):
                 return self.format_date(date.fromisoformat(text))
             case "document_number":
                 return format_document_number(text)
+            case "contact_phone":
+                return format_phone_number(text)
             case "product":
                 return self.format_product(text)
             case "stage":

@@ -4,6 +4,7 @@ from fastapi.responses import RedirectResponse
 
 from alcada.core.actor import Role
 from alcada.leads.document_number import format_document_number
+from alcada.leads.phone_number import format_phone_number
 from alcada.pages.cookies import set_cookie
 from alcada.pages.rendering import PageRenderer
 
@@ -12,7 +13,9 @@ SIGN_IN_PATH = "/console/sign-in"
 NOTICE_COOKIE_NAME = "notice"
 
 renderer = PageRenderer("alcada.console")
-renderer.environment.globals.update(Role=Role, format_document_number=format_document_number)
+renderer.environment.globals.update(
+    Role=Role, format_document_number=format_document_number, format_phone_number=format_phone_number
+)
 
 
 def build_redirect(path: str, notice_name: str | None = None) -> RedirectResponse:

@@ -4,6 +4,7 @@ SEPARATOR_PATTERN = re.compile(r"[().\-\s]")
 E164_PATTERN = re.compile(r"\+[1-9][0-9]{6,14}")
 # An optional country code, or trunk prefix with an optional carrier code; then area code and subscriber.
 BRAZILIAN_PATTERN = re.compile(r"(?:55|0|0[0-9]{2})?(?P<national_number>[1-9][0-9]{9,10})")
+BRAZILIAN_E164_PATTERN = re.compile(r"\+55(?P<area_code>[0-9]{2})(?P<prefix>[0-9]{4,5})(?P<suffix>[0-9]{4})")
 
 
 def parse_phone_number(text: str) -> str:
@@ -14,3 +15,10 @@ def parse_phone_number(text: str) -> str:
     if match := BRAZILIAN_PATTERN.fullmatch(characters):
         return f"+55{match['national_number']}"
     raise ValueError("Enter one phone number with its area code.")
+
+
+def format_phone_number(phone_number: str) -> str:
+    """Return a Brazilian `phone_number` in its national format, and any other unchanged."""
+    if match := BRAZILIAN_E164_PATTERN.fullmatch(phone_number):
+        return f"({match['area_code']}) {match['prefix']}-{match['suffix']}"
+    return phone_number

@@ -74,3 +74,10 @@ def test_assets_of_a_page_are_served(anonymous_client):
     asset_paths = re.findall(r'"(/static/[^"]+)"', anonymous_client.get(PAGE_URL).text)
 
     assert {anonymous_client.get(path).status_code for path in asset_paths} == {200}
+
+
+def test_browser_gets_a_page_for_an_unknown_address(anonymous_client):
+    response = anonymous_client.get("/console/unknown", headers={"Accept": "text/html"})
+
+    assert response.status_code == 404
+    assert "There is no page at this address." in response.text

@@ -23,6 +23,9 @@
 <a class="button secondary" href="alcada://">{{ t("links.open_app") }}</a>
 {% else %}
 <a class="button" href="alcada://">{{ t("links.open_app") }}</a>
+{% if "member" in roles or "secretary" in roles %}
+<a class="button secondary" href="/console">{{ t("links.open_console") }}</a>
+{% endif %}
 <p class="muted">{{ t("links.app_not_installed") }}</p>
 {% endif %}
 {% endmacro %}

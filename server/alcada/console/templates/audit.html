@@ -2,12 +2,14 @@
 
 {% block title %}{{ t("audit.title") }}{% endblock %}
 {% block content %}
-<form class="card inline-form filters" role="search">
+<form class="card inline-form" role="search">
   {{ ui.text_field("lead", t("audit.lead"), query.lead, type="search", maxlength=200, placeholder=t("audit.lead_hint")) }}
   {{ fields.select("actor_id", t("audit.person"), dict({"": t("audit.anyone")}, **member_names), query.actor_id) }}
-  {% for name in ["start_date", "end_date"] %}
-  {{ ui.text_field(name, t("audit." ~ name), query[name] or "", type="date", min="2000-01-01", max="2100-12-31") }}
-  {% endfor %}
+  <div class="date-range">
+    {% for name in ["start_date", "end_date"] %}
+    {{ ui.text_field(name, t("audit." ~ name), query[name] or "", type="date", min="2000-01-01", max="2100-12-31") }}
+    {% endfor %}
+  </div>
   <button class="button">{{ t("audit.filter") }}</button>
 </form>
 {% if query.has_filters %}<a class="text-link" href="/console/audit">{{ t("audit.clear_filters") }}</a>{% endif %}

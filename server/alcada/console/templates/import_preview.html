@@ -36,7 +36,7 @@
     <div class="row-text">
       <strong>{{ lead.company_name }}</strong>
       <p class="secondary-text">
-        {{ [format_document_number(lead.document_number), lead.contact_name, lead.contact_phone] | select | join(" · ") }}
+        {{ [format_document_number(lead.document_number), lead.contact_name, format_phone_number(lead.contact_phone)] | select | join(" · ") }}
       </p>
     </div>
     <div class="row-value">

@@ -21,12 +21,12 @@
 <div class="list-heading">{{ components.heading(t("import.refused"), t("import.refused_hint")) }}</div>
 <ul class="card rows">
   {% for row in rows[:max_row_count] %}
-  <li class="row top-aligned">
-    {{ components.badge(t("import.row", number=row.number), "negative") }}
-    <div class="row-text">
+  <li class="row refused-row">
+    <p>
+      {{ components.badge(t("import.row", number=row.number), "negative") }}
       <strong>{{ row.company_name | truncate(100, killwords=true, end="…") }}</strong>
-      {% for reason in row.reasons %}<p class="secondary-text">{{ reason.format_message(language) }}</p>{% endfor %}
-    </div>
+    </p>
+    {% for reason in row.reasons %}<p class="secondary-text">{{ reason.format_message(language) }}</p>{% endfor %}
   </li>
   {% endfor %}
   {% if rows | length > max_row_count %}

@@ -1,3 +1,4 @@
+{% if item.statements | length > 1 %}<p class="secondary-text scroll-hint">{{ t("analysis.scroll_hint") }}</p>{% endif %}
 <div class="table-scroller" role="region" aria-labelledby="statements-title" tabindex="0">
   <table>
     <thead>

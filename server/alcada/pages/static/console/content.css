@@ -87,6 +87,20 @@ a.row:hover {
   min-width: 0;
 }
 
+.separated > .row-text {
+  flex-basis: 10rem;
+}
+
+.refused-row {
+  display: grid;
+  gap: 8px;
+  overflow-wrap: anywhere;
+}
+
+.refused-row .badge {
+  margin-right: 4px;
+}
+
 .row-value {
   font-variant-numeric: tabular-nums;
 }
@@ -220,5 +234,9 @@ ins {
 @media (width >= 40rem) {
   .row-value {
     text-align: right;
+  }
+
+  .scroll-hint {
+    display: none;
   }
 }

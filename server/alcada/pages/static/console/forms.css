@@ -118,12 +118,15 @@ form[aria-busy='true'] .button {
   flex: auto;
 }
 
-.filters .field:has([type='date']) {
-  flex-basis: 8.25rem;
+.date-range {
+  display: flex;
+  flex: 10 1 17rem;
+  gap: 8px;
+  min-width: 0;
 }
 
-.filters [type='date'] {
-  padding-inline: 10px 6px;
+.date-range [type='date'] {
+  padding-inline: 8px 2px;
   font-size: 0.8125rem;
 }
 
