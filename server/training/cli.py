@@ -33,12 +33,12 @@ def train_scorecard(
     except (TrainingDataError, OSError) as error:
         typer.echo(f"Error: {error}", err=True)
         raise typer.Exit(code=1) from error
-    _print_scorecard(scorecard)
-    _print_report(report)
+    print_scorecard(scorecard)
+    print_report(report)
     typer.echo(f"Wrote {output_path}" if output_path else "No model written; pass --output to save it.")
 
 
-def _print_scorecard(scorecard: Scorecard) -> None:
+def print_scorecard(scorecard: Scorecard) -> None:
     summary = scorecard.training
     typer.echo(
         f"Model {scorecard.version}: {summary.company_count} companies, {summary.default_count} defaults"
@@ -47,7 +47,7 @@ def _print_scorecard(scorecard: Scorecard) -> None:
         typer.echo(f"  {table.key:<28}{table.max_points:>5} points")
 
 
-def _print_report(report: ValidationReport) -> None:
+def print_report(report: ValidationReport) -> None:
     typer.echo(
         f"Cross-validated AUC ({FOLD_COUNT} folds, {REPEAT_COUNT} repeats): {report.mean_auc:.3f}, "
         f"standard deviation across folds {report.auc_standard_deviation:.3f}"

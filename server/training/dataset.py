@@ -43,18 +43,18 @@ def read_companies(csv_path: Path) -> list[Company]:
     if decoded_text is None:
         raise TrainingDataError("the file is not text; export it as CSV")
     try:
-        rows_by_line = _read_rows(str(decoded_text).splitlines())
+        rows_by_line = read_rows(str(decoded_text).splitlines())
     except csv.Error as error:
         raise TrainingDataError(f"the file is not valid CSV: {error}") from error
-    _validate_decimal_separator(rows_by_line)
-    companies = [_parse_company(row, line_number) for line_number, row in rows_by_line.items()]
-    _validate_outcome_counts(companies)
+    validate_decimal_separator(rows_by_line)
+    companies = [parse_company(row, line_number) for line_number, row in rows_by_line.items()]
+    validate_outcome_counts(companies)
     for key in RatioKey:
-        _validate_ratio_column(companies, key)
+        validate_ratio_column(companies, key)
     return companies
 
 
-def _find_header(lines: list[str]) -> tuple[int, str, list[str]]:
+def find_header(lines: list[str]) -> tuple[int, str, list[str]]:
     """Return the line number, delimiter and column names of the first line that names a required column."""
     for line_number, line in enumerate(lines, start=1):
         for delimiter in DELIMITERS:
@@ -67,17 +67,17 @@ def _find_header(lines: list[str]) -> tuple[int, str, list[str]]:
     )
 
 
-def _validate_header(columns: list[str]) -> None:
+def validate_header(columns: list[str]) -> None:
     if missing_columns := [column for column in REQUIRED_COLUMNS if column not in columns]:
         raise TrainingDataError(f"missing columns: {', '.join(missing_columns)}")
     if duplicate_columns := sorted(column for column in KNOWN_COLUMNS if columns.count(column) > 1):
         raise TrainingDataError(f"duplicate columns: {', '.join(duplicate_columns)}")
 
 
-def _read_rows(lines: list[str]) -> dict[int, dict[str, str]]:
+def read_rows(lines: list[str]) -> dict[int, dict[str, str]]:
     """Return the known cells of each non-empty data row, keyed by line number."""
-    header_line_number, delimiter, columns = _find_header(lines)
-    _validate_header(columns)
+    header_line_number, delimiter, columns = find_header(lines)
+    validate_header(columns)
     reader = csv.reader(lines[header_line_number:], delimiter=delimiter, strict=True)
     rows_by_line = {}
     for raw_cells in reader:
@@ -93,7 +93,7 @@ def _read_rows(lines: list[str]) -> dict[int, dict[str, str]]:
     return rows_by_line
 
 
-def _validate_decimal_separator(rows_by_line: dict[int, dict[str, str]]) -> None:
+def validate_decimal_separator(rows_by_line: dict[int, dict[str, str]]) -> None:
     """Reject a file with both separators, where one may group thousands and 1,234 is ambiguous."""
     examples: dict[str, str] = {}
     for line_number, row in rows_by_line.items():
@@ -107,19 +107,19 @@ def _validate_decimal_separator(rows_by_line: dict[int, dict[str, str]]) -> None
         )
 
 
-def _parse_company(row: dict[str, str], line_number: int) -> Company:
+def parse_company(row: dict[str, str], line_number: int) -> Company:
     outcome = row[OUTCOME_COLUMN]
     if not OUTCOME_PATTERN.fullmatch(outcome):
         raise TrainingDataError(f"line {line_number}: {OUTCOME_COLUMN} must be 0 or 1; found {outcome!r}")
     ratios = {
-        column: _parse_number(cell, column, line_number)
+        column: parse_number(cell, column, line_number)
         for column, cell in row.items()
         if cell and column != OUTCOME_COLUMN
     }
     return Company(ratios=ratios, defaulted=outcome.startswith("1"))
 
 
-def _parse_number(cell: str, column: str, line_number: int) -> float:
+def parse_number(cell: str, column: str, line_number: int) -> float:
     message = f"line {line_number}: {column} must be a finite number, or empty if unknown; found {cell!r}"
     try:
         value = float(cell.removesuffix("%").replace(",", "."))
@@ -130,7 +130,7 @@ def _parse_number(cell: str, column: str, line_number: int) -> float:
     return value / 100 if cell.endswith("%") else value
 
 
-def _validate_outcome_counts(companies: list[Company]) -> None:
+def validate_outcome_counts(companies: list[Company]) -> None:
     for outcome in (1, 0):
         company_count = sum(company.defaulted == outcome for company in companies)
         if company_count < MIN_COMPANIES_PER_OUTCOME:
@@ -140,7 +140,7 @@ def _validate_outcome_counts(companies: list[Company]) -> None:
             )
 
 
-def _validate_ratio_column(companies: list[Company], key: RatioKey) -> None:
+def validate_ratio_column(companies: list[Company], key: RatioKey) -> None:
     magnitudes = [abs(company.ratios[key]) for company in companies if key in company.ratios]
     if not magnitudes:
         raise TrainingDataError(f"{key} is empty in every row")

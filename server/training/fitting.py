@@ -18,27 +18,27 @@ VERSION_LENGTH = 8
 
 def fit_scorecard(companies: list[Company], source: DataSource = DataSource.ORGANIZATION) -> Scorecard:
     defaulted = np.array([company.defaulted for company in companies])
-    columns = {key: _build_column(companies, key) for key in RatioKey}
+    columns = {key: build_column(companies, key) for key in RatioKey}
     binnings = {key: fit_binning(columns[key], defaulted) for key in RatioKey}
     features = np.column_stack([binnings[key].encode_values(columns[key]) for key in RatioKey])
 
     woe_ranges = np.array([np.ptp(binnings[key].woe) for key in RatioKey])
-    allocated_points = _allocate_points(_fit_coefficients(features, defaulted) * woe_ranges)
+    allocated_points = allocate_points(fit_coefficients(features, defaulted) * woe_ranges)
     tables = [
-        _build_points_table(key, binnings[key], max_points)
+        build_points_table(key, binnings[key], max_points)
         for key, max_points in zip(RatioKey, allocated_points, strict=True)
     ]
     summary = TrainingSummary(source=source, company_count=len(companies), default_count=int(defaulted.sum()))
-    return Scorecard(format_version=1, version=_compute_version(tables), training=summary, tables=tables)
+    return Scorecard(format_version=1, version=compute_version(tables), training=summary, tables=tables)
 
 
-def _build_column(companies: list[Company], key: RatioKey) -> FloatArray:
+def build_column(companies: list[Company], key: RatioKey) -> FloatArray:
     """Return the values of `key`, rounded as in serving and signed so that higher is safer."""
     values = [round_ratio(key, company.ratios.get(key, np.nan)) for company in companies]
     return np.array(values) * key.direction
 
 
-def _fit_coefficients(features: FloatArray, defaulted: NDArray[np.bool_]) -> FloatArray:
+def fit_coefficients(features: FloatArray, defaulted: NDArray[np.bool_]) -> FloatArray:
     """Fit the log-odds of survival. scikit-learn's LogisticRegression cannot bound coefficients."""
     outcome_signs = np.where(defaulted, -1, 1)
 
@@ -55,7 +55,7 @@ def _fit_coefficients(features: FloatArray, defaulted: NDArray[np.bool_]) -> Flo
     return np.asarray(result.x[1:])
 
 
-def _allocate_points(log_odds_ranges: FloatArray) -> list[int]:
+def allocate_points(log_odds_ranges: FloatArray) -> list[int]:
     """Split MAX_SCORE in proportion to `log_odds_ranges`."""
     if np.isclose(log_odds_ranges.sum(), 0):
         raise TrainingDataError("no ratio predicts the outcome; check that defaulted=1 marks a default")
@@ -64,7 +64,7 @@ def _allocate_points(log_odds_ranges: FloatArray) -> list[int]:
     return [int(points) for points in np.diff(cumulative_points, prepend=0)]
 
 
-def _build_points_table(key: RatioKey, binning: Binning, max_points: int) -> PointsTable:
+def build_points_table(key: RatioKey, binning: Binning, max_points: int) -> PointsTable:
     """Map WoE linearly onto 0..`max_points`, merging adjacent bins that earn the same points."""
 
     def convert_to_points(woe: float) -> int:
@@ -80,7 +80,7 @@ def _build_points_table(key: RatioKey, binning: Binning, max_points: int) -> Poi
     return PointsTable(key=key, neutral_points=convert_to_points(0), bins=bins)
 
 
-def _compute_version(tables: list[PointsTable]) -> str:
+def compute_version(tables: list[PointsTable]) -> str:
     """Hash the tables, so that two models share a version only when they score alike."""
     content = "".join(table.model_dump_json() for table in tables)
     return hashlib.sha256(content.encode()).hexdigest()[:VERSION_LENGTH]

@@ -58,7 +58,7 @@ class Membership(SyncedModel):
 
 
 class Invitation(SingleUseToken):
-    """Outlives its link, so that an admin sees that it expired and can resend it."""
+    """The row remains after its token expires, so that an admin can resend the invitation."""
 
     __tablename__ = "invitations"
     __table_args__ = (UniqueConstraint("org_id", "email"),)

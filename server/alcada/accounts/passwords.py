@@ -23,7 +23,7 @@ def get_dummy_hash() -> str:
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
-    """Without a `password_hash`, do the same work, so the duration does not reveal an unknown email."""
+    """With `password_hash` None, verify a dummy hash, so that timing does not reveal an unknown email."""
     dummy_hash = get_dummy_hash()
     try:
         return password_hasher.verify(password_hash or dummy_hash, normalize_password(password))

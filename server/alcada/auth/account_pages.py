@@ -33,7 +33,7 @@ def load_reset_member(token: str, database: AppDatabase) -> Membership:
 LinkedInvitation = Annotated[Invitation, Depends(load_invitation)]
 LinkedMember = Annotated[Membership, Depends(load_reset_member)]
 FormText = Annotated[str, Form()]
-# The letter after the slash keeps a link to this path on this server.
+# Requiring a letter after the slash excludes protocol-relative URLs such as "//example.com".
 LocalPath = Annotated[str | None, Query(pattern=r"^/[a-z]")]
 
 

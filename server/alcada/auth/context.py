@@ -66,7 +66,7 @@ class WriteContext:
         service_function: Callable[[Session, Actor, str], Tombstone],
         record_id: str,
     ) -> Deletion:
-        """Call `service_function`, and refuse the record's creation should that still be in flight."""
+        """Call `service_function`, and retire `record_id` so that a delayed create request is refused."""
         # In its own transaction, which the `NotFoundError` of `service_function` does not roll back.
         with self.database.begin_write() as db_session:
             retire_unused_id(db_session, model, record_id)

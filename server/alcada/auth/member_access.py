@@ -1,4 +1,4 @@
-"""An admin's control over a member's access. Each change signals the sockets, which authenticate again."""
+"""Admin operations on a member's access. Each one notifies open sockets, which then reauthenticate."""
 
 from sqlalchemy.orm import Session
 
@@ -11,7 +11,7 @@ from alcada.core.records import compute_changes
 
 
 def deactivate_member(db_session: Session, actor: Actor, user_id: str) -> None:
-    """The sessions remain, so that the member's phone receives `membership_required` and can say why."""
+    """The sessions remain, so that the app receives 403 `membership_required` instead of 401."""
     member = get_member(db_session, actor, user_id)
     if changes := compute_changes(member, {"is_active": False}):
         apply_membership_changes(db_session, actor, member, changes)

@@ -84,7 +84,7 @@ class AppGrant(AuthorizationCodeGrant):
 
 
 class OAuthServer(AuthorizationServer):
-    """Lives for one transaction. Write transactions are serial, so a code is exchanged at most once."""
+    """Scoped to one transaction. Write transactions are serial, so a code is exchanged at most once."""
 
     def __init__(self, db_session: Session, settings: Settings) -> None:
         super().__init__()

@@ -47,7 +47,7 @@ def show_authorization_form(request: Request, query: ValidQuery) -> HTMLResponse
 def submit_authorization_form(
     request: Request, query: ValidQuery, form: SignInForm, database: AppDatabase, settings: AppSettings
 ) -> Response:
-    """Needs no CSRF token: it opens no browser session, and PKCE binds the code to the app that asked."""
+    """Needs no CSRF token: it opens no browser session, and PKCE binds the code to its client."""
     try:
         with begin_sign_in(database, form, get_client_address(request)) as (db_session, user_id):
             server = OAuthServer(db_session, settings)

@@ -23,7 +23,7 @@ MIN_RESET_REQUEST_INTERVAL = timedelta(minutes=5)
 
 
 def request_reset_link(db_session: Session, settings: Settings, email: str) -> None:
-    """Anyone may ask, so requests are rate-limited and leave earlier links valid."""
+    """Requests are unauthenticated, so they are rate-limited and leave earlier links valid."""
     member = find_membership(db_session, email)
     if member and member.is_active and not has_recent_reset_link(db_session, member.id):
         send_reset_link(db_session, settings, member)
@@ -68,7 +68,7 @@ def reset_password(db_session: Session, token: str, password_hash: str) -> None:
     member = get_member_by_reset_token(db_session, token)
     member.user.password_hash = password_hash
     revoke_user_tokens(db_session, member.id)
-    # Signals the member's sockets, which then find their tokens revoked.
+    # Notifies the member's sockets, which then fail reauthentication and close.
     mark_changed(member)
     clear_failures(db_session, member.email)
     record_event(db_session, build_actor(member), "member.password_reset", member.id)

@@ -17,7 +17,7 @@ from alcada.core.settings import Settings
 
 APP_SESSION_LIFETIME = timedelta(days=365)
 SESSION_IDLE_TIMEOUT = timedelta(days=30)
-# Coarse, so that reads almost never wait for the write connection.
+# `last_used_at` is updated at most once per interval, so reads rarely need the write connection.
 LAST_USE_RESOLUTION = timedelta(days=1)
 TOKEN_ALGORITHM = "HS256"
 
@@ -52,7 +52,7 @@ def decode_session_id(settings: Settings, token: str) -> str:
 
 
 def authenticate_token(database: Database, settings: Settings, token: str) -> Actor:
-    """Read the membership from the database, so that a change applies to the very next request."""
+    """Read the membership from the database, so that a change applies to the next request."""
     session_id = decode_session_id(settings, token)
     with database.begin_read() as db_session:
         row = db_session.execute(SESSION_MEMBERSHIP_QUERY, {"session_id": session_id}).one_or_none()

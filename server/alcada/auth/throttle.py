@@ -15,7 +15,7 @@ from alcada.core.clock import get_current_time
 THROTTLE_WINDOW = timedelta(minutes=15)
 MAX_FAILURES_PER_EMAIL_AND_ADDRESS = 5
 MAX_FAILURES_PER_ADDRESS = 50
-# Beyond this, each address has one attempt at the email.
+# From this failure count on, each client address is limited to one attempt for the email.
 MAX_FAILURES_PER_EMAIL = 20
 
 

@@ -1,4 +1,4 @@
-"""Criteria that people type. They are listed after the model's criteria and never change the score."""
+"""Analyst-entered criteria. They are listed after the model's criteria and never change the score."""
 
 from collections.abc import Sequence
 from typing import Annotated

@@ -59,7 +59,7 @@ def close_committee(
 
 
 def release_leads(db_session: Session, actor: Actor, agenda_items: Sequence[AgendaItem]) -> None:
-    """Unlock each decided lead, unless it was postponed and another meeting can take it."""
+    """Unlock each decided lead, unless it was postponed and carries over to a scheduled meeting."""
     next_committee = find_next_committee(db_session, actor)
     for agenda_item in agenda_items:
         if agenda_item.status is AgendaItemStatus.WITHDRAWN:
@@ -73,6 +73,6 @@ def release_leads(db_session: Session, actor: Actor, agenda_items: Sequence[Agen
 
 
 def exclude_stored_media_ids(db_session: Session, committee_id: str, media_ids: list[str]) -> list[str]:
-    """An upload may finish between the app's listing it as pending and the close."""
+    """An upload in `media_ids` may have completed after the app built the close request."""
     stored_media_ids = {attachment.media_id for attachment in list_attachments(db_session, committee_id)}
     return [media_id for media_id in media_ids if media_id not in stored_media_ids]

@@ -30,7 +30,7 @@ def evaluate_item(db_session: Session, agenda_item: AgendaItem, scorecard_path: 
 def freeze_evaluation(agenda_item: AgendaItem) -> None:
     if agenda_item.frozen_at is None:
         agenda_item.frozen_at = get_current_time()
-        # Unlike the other copied columns, the name is not locked while the lead waits for the meeting.
+        # Unlike the other copied columns, `company_name` stays editable on a locked lead.
         agenda_item.company_name = agenda_item.lead.company_name
 
 
@@ -43,15 +43,15 @@ def process_evaluation_requests(database: Database, scorecard_path: Path | None)
     for lead_id in lead_ids:
         try:
             with database.begin_write() as db_session:
-                process_request(db_session, lead_id, scorecard_path)
-        # Whatever the failure, one lead must not block the others.
+                process_evaluation_request(db_session, lead_id, scorecard_path)
+        # An exception for one `lead_id` must not stop the remaining evaluations.
         except Exception:
             logger.exception("Evaluation failed: lead_id=%s", lead_id)
             with database.begin_write() as db_session:
                 schedule_retry(db_session, lead_id)
 
 
-def process_request(db_session: Session, lead_id: str, scorecard_path: Path | None) -> None:
+def process_evaluation_request(db_session: Session, lead_id: str, scorecard_path: Path | None) -> None:
     db_session.execute(delete(EvaluationRequest).where(EvaluationRequest.lead_id == lead_id))
     statement = select(AgendaItem).where(AgendaItem.lead_id == lead_id, IS_EVALUATION_MUTABLE)
     if agenda_item := db_session.scalar(statement):

@@ -1,4 +1,4 @@
-"""Everything that the committee process writes onto a lead."""
+"""The lead updates that agenda and decision changes cause."""
 
 from sqlalchemy.orm import Session
 
@@ -9,7 +9,7 @@ from alcada.leads.stages import increment_version, set_stage
 
 
 def move_lead_to_committee(db_session: Session, actor: Actor, agenda_item: AgendaItem) -> None:
-    """Apply a new or reopened `agenda_item`."""
+    """Lock the lead of a new or reopened `agenda_item` in the committee stage."""
     lead = agenda_item.lead
     if lead.stage is not Stage.COMMITTEE:
         set_stage(db_session, actor, lead, Stage.COMMITTEE)

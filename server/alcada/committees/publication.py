@@ -1,4 +1,4 @@
-"""Attaches the extracts of a closed meeting and queues its mail. As a job, it cannot fail a close."""
+"""A job that attaches a closed meeting's extracts and queues its mail, outside the close transaction."""
 
 import logging
 from datetime import timedelta
@@ -38,7 +38,7 @@ def publish_closed_meetings(database: Database, settings: Settings) -> None:
     for committee_id in committee_ids:
         try:
             publish_meeting(database, settings, committee_id)
-        # Whatever the failure, one meeting must not block the others.
+        # An exception for one `committee_id` must not stop the remaining publications.
         except Exception:
             logger.exception("Publication failed: committee_id=%s", committee_id)
             with database.begin_write() as db_session:
@@ -46,7 +46,7 @@ def publish_closed_meetings(database: Database, settings: Settings) -> None:
 
 
 def publish_meeting(database: Database, settings: Settings, committee_id: str) -> None:
-    """Write the files without the write lock, then all rows in one transaction, so a retry repeats none."""
+    """Write the files without the write lock, then all rows in one transaction, so a retry is idempotent."""
     with database.begin_read() as db_session:
         record = load_meeting_record(db_session, committee_id)
     snapshot = record.snapshot

@@ -6,7 +6,7 @@ from pydantic import Field, StringConstraints
 from alcada.committees.models import CommitteeStatus
 from alcada.core.schemas import OMITTED, ApiModel, RecordId, RecordIds, SyncedRecord, Timestamp, UpdateModel
 
-# Not trimmed: the app saves while the secretary types, and must get back exactly what it sent.
+# Not trimmed: the app autosaves during typing, so the response must equal the request.
 MinutesText = Annotated[str, StringConstraints(max_length=100_000)]
 
 

@@ -1,4 +1,4 @@
-"""What each page of a signed-in member receives: the actor, the verified form, services and rendering."""
+"""The request context of an authenticated console page: actor, verified form, services and rendering."""
 
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass

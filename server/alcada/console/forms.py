@@ -12,7 +12,7 @@ from alcada.core.i18n import Language
 
 @dataclass(frozen=True)
 class FormState:
-    """What a form displays: its values and, after a refusal, the translated reasons."""
+    """A form's field values and, after a failed submission, its translated error messages."""
 
     field_values: Mapping[str, object]
     field_errors: Mapping[str, str] = field(default_factory=dict)

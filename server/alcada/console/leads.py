@@ -36,7 +36,7 @@ def build_workbook_response(content: bytes, file_stem: str) -> Response:
 
 
 def get_upload_path(console: Console, settings: AppSettings, upload_id: UUID) -> Path:
-    """The file waits here between preview and import. The hourly cleanup removes an abandoned one."""
+    """Return the path that stores the file from preview to import. The cleanup job removes stale files."""
     return settings.temporary_directory / f"import-{console.actor.user_id}-{upload_id}"
 
 

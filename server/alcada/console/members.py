@@ -60,7 +60,7 @@ def save_permissions(console: Console, user_id: str) -> Response:
         console.run_command(update_permissions, user_id, MemberPermissions.model_validate(field_values))
     except (ValidationError, LastAdminError) as error:
         return render_member_page(console, user_id, build_refused_form(field_values, error, console.language))
-    # An admin who has just given up that role can no longer open the member list.
+    # An admin who removed their own admin role can no longer open the member list.
     return build_redirect(HOME_PATH, "permissions_saved")
 
 

@@ -25,7 +25,7 @@ async def redirect_to_console() -> Response:
 
 
 @router.get(HOME_PATH)
-def open_first_section(console: Console) -> Response:
+def redirect_to_first_section(console: Console) -> Response:
     return build_redirect(f"/console/{list_sections(console.actor)[0]}")
 
 

@@ -1,1 +1,1 @@
-"""Infrastructure that knows no domain."""
+"""Domain-independent infrastructure."""

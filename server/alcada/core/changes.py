@@ -1,4 +1,4 @@
-"""Gives each changed row its own position in its organization's change feed."""
+"""Assigns each changed row a unique `change_sequence` in its organization's change feed."""
 
 from collections import defaultdict
 from enum import StrEnum
@@ -43,7 +43,7 @@ class DeletableCollection(StrEnum):
 
 
 class Tombstone(SyncedModel):
-    """Announces a deletion. The tombstone of a lead or a visit also stands for its children."""
+    """Records a deletion in the feed. The tombstone of a lead or a visit also covers its child rows."""
 
     __tablename__ = "tombstones"
     __table_args__ = (build_change_index(),)

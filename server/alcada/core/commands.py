@@ -1,4 +1,4 @@
-"""What the shell commands of all packages share."""
+"""Settings loading, database access and error reporting for CLI commands."""
 
 from collections.abc import Iterator
 from contextlib import closing, contextmanager

@@ -1,4 +1,4 @@
-"""Turns every exception into the one error body of the API."""
+"""Maps every exception to an `ErrorBody` response."""
 
 from collections.abc import Mapping
 from typing import Any

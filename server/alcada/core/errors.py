@@ -4,7 +4,7 @@ from pydantic import BaseModel
 
 
 class ApiError(Exception):
-    """A refusal. `message` is shown to users; the keyword arguments are for tracebacks and tests."""
+    """An expected request failure. `message` is shown to users; `context` is for tracebacks and tests."""
 
     status_code: ClassVar[int]
     code: ClassVar[str]

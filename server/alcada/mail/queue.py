@@ -27,18 +27,18 @@ def queue_mail(
 def send_queued_mail(database: Database, mailer: Mailer | None) -> None:
     """Deliver the mails that are due, outside any transaction. With `mailer` set to None, discard them."""
     while mail := find_due_mail(database):
-        # Before the delivery, or a full disk would have each run deliver the same mail again.
+        # Scheduled before delivery; otherwise, on a full disk, every run would resend this mail.
         schedule_retry(database, mail.id)
         try:
             if mailer is not None:
                 mailer.send_message(message_from_bytes(mail.message_bytes, policy=MESSAGE_POLICY))
-        # Whatever the failure, the mail must leave the queue after its last retry.
+        # For any exception type, the row must be deleted after the last of `RETRY_DELAYS`.
         except Exception:
             logger.exception("Delivery failed: mail_id=%d, attempt=%d", mail.id, mail.attempt_count + 1)
             if mail.attempt_count >= len(RETRY_DELAYS):
                 logger.error("Mail abandoned after its last retry: mail_id=%d", mail.id)
                 delete_mail(database, mail.id)
-            # The next run continues, so an unreachable server costs each run one timeout.
+            # Returning limits each run to one timeout when the SMTP server is unreachable.
             return
         delete_mail(database, mail.id)
 

@@ -69,7 +69,7 @@ def inspect_video(path: Path, file_name: str, declared_duration_sec: float | Non
 
 
 def inspect_audio(path: Path, file_name: str, declared_duration_sec: float | None) -> FileMetadata:
-    """Check only the signature: a part that a crash truncated is still the only copy of what was said."""
+    """Check only the signature, because a recording truncated by a crash may be the only copy."""
     audio_format = find_recording_format(path, AUDIO_FORMATS)
     if audio_format is None:
         raise UnsupportedAudioError

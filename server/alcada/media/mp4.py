@@ -20,7 +20,9 @@ def read_duration_sec(path: Path) -> float | None:
     size_bytes = path.stat().st_size
     with path.open("rb") as file:
         try:
-            if not (enter_box(file, b"moov", size_bytes) and enter_box(file, b"mvhd", size_bytes)):
+            if not (
+                seek_box_payload(file, b"moov", size_bytes) and seek_box_payload(file, b"mvhd", size_bytes)
+            ):
                 return None
             layout = MOVIE_HEADER_VERSION_1 if file.read(1) == b"\x01" else MOVIE_HEADER_VERSION_0
             timescale, duration = layout.unpack(file.read(layout.size))
@@ -31,7 +33,7 @@ def read_duration_sec(path: Path) -> float | None:
     return float(duration / timescale)
 
 
-def enter_box(file: BinaryIO, expected_type: bytes, max_box_size: int) -> bool:
+def seek_box_payload(file: BinaryIO, expected_type: bytes, max_box_size: int) -> bool:
     """Advance `file` to the payload of the next box of `expected_type`, and return whether there is one."""
     for _ in range(MAX_BOX_COUNT):
         box_size, box_type = BOX_HEADER.unpack(file.read(BOX_HEADER.size))

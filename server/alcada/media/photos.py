@@ -39,7 +39,7 @@ def detect_photo_format(path: Path) -> FileFormat:
 
 
 def load_thumbnail(settings: Settings, media_item: MediaItemRecord) -> bytes:
-    """Thumbnails are only cached, so a backup can leave them out and a full disk does not hide them."""
+    """Thumbnails are a cache: backups omit them, and a failed cache write still returns the image."""
     if media_item.kind is not MediaKind.PHOTO:
         raise NotFoundError(media_id=media_item.id, kind=media_item.kind)
     thumbnail_path = settings.thumbnails_directory / media_item.storage_path

@@ -1,1 +1,1 @@
-"""What the operator of a server does from a shell."""
+"""Operator commands: serving, account provisioning, backup and restore."""

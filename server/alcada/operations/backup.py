@@ -1,4 +1,4 @@
-"""A backup has the layout of a data directory, so backup and restore are one copy in two directions."""
+"""A backup has the layout of a data directory, so backup and restore share `copy_data`."""
 
 import shutil
 import sqlite3
@@ -39,7 +39,7 @@ def copy_data(*, source: Settings, target: Settings) -> None:
             replace_sync_epoch(staging.database_path)
             copy_referenced_files(source, staging)
             move_file_durably(staging.files_directory, target.files_directory)
-            # Last, so that a directory with a database is complete.
+            # The database moves last, so its presence implies a complete copy.
             move_file_durably(staging.database_path, target.database_path)
     except (OSError, sqlite3.Error) as error:
         raise CommandError(
@@ -67,7 +67,7 @@ def replace_sync_epoch(database_path: Path) -> None:
 
 
 def copy_referenced_files(source: Settings, target: Settings) -> None:
-    """A file is stored before its row commits and never changes, so `source` has all that `target` names."""
+    """Files are immutable and precede their rows, so `source` has every file that `target` references."""
     target.files_directory.mkdir(mode=0o700)
     for storage_path in read_storage_paths(target.database_path):
         shutil.copyfile(source.files_directory / storage_path, target.files_directory / storage_path)

@@ -1,4 +1,4 @@
-"""Logging that leaves out what can hold a token, a link or client data: URLs and exception messages."""
+"""Logging without URLs and exception messages, which can contain tokens, links or client data."""
 
 import logging
 import time
@@ -51,7 +51,7 @@ class AccessLogMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         start_time = time.monotonic()
 
-        async def send_and_log(message: Message) -> None:
+        async def send_logged_message(message: Message) -> None:
             if message["type"] == "http.response.start":
                 route_name = getattr(scope.get("route"), "name", None) or "-"
                 duration_ms = (time.monotonic() - start_time) * 1000
@@ -60,4 +60,4 @@ class AccessLogMiddleware:
                 )
             await send(message)
 
-        await self.app(scope, receive, send_and_log)
+        await self.app(scope, receive, send_logged_message)

@@ -1,1 +1,1 @@
-"""What all server-rendered pages share: layout, assets, languages and browser security."""
+"""Layout, assets, localization and browser security for all server-rendered pages."""

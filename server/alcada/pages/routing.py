@@ -16,7 +16,7 @@ class MalformedRequestError(ApiError):
 
 
 def build_page_route_class(renderer: PageRenderer) -> type[APIRoute]:
-    """Build a route class that answers a refusal with a page instead of the API's JSON body."""
+    """Build a route class that renders an `ApiError` as a page instead of the API's JSON body."""
 
     class PageRoute(APIRoute):
         def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:

@@ -28,6 +28,6 @@ def round_ratio(key: RatioKey, value: float) -> float:
     Ratios are binned after rounding, so a value displayed as equal to a threshold reaches it.
     """
     scale = 1000 if key.is_percentage else 100
-    rounded = (Decimal(str(value)) * scale).to_integral_value(ROUND_HALF_UP) / scale
+    rounded_value = (Decimal(str(value)) * scale).to_integral_value(ROUND_HALF_UP) / scale
     # Negative zero would be displayed as "-0.0%".
-    return 0.0 if rounded.is_zero() else float(rounded)
+    return 0.0 if rounded_value.is_zero() else float(rounded_value)

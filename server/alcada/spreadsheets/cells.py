@@ -17,7 +17,7 @@ INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1b\x7f\u200b\u200e\u200f\u202a-
 TEXT_GUARD_CHARACTERS = "=\"'"
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/[AD]|(REF|VALUE|VALOR|DIV/0|NUM|NÚM)!|(NAME|NOME)\?)")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+[0-9]{1,3}")
-# What scientific notation leaves when the cell is formatted as a number again.
+# A value such as 9.87654E+13, reformatted as the integer 98765400000000.
 ROUNDED_DOCUMENT_NUMBER_PATTERN = re.compile(r"[0-9]{6,8}0{6}")
 WHOLE_NUMBER_PATTERN = re.compile(r"(?P<digits>[0-9]+)(\.0|,00?)?")
 PLACEHOLDERS = {"-", "–", "—", "n/a", "n/d"}

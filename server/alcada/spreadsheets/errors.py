@@ -3,7 +3,7 @@ from alcada.spreadsheets.labels import get_labels
 
 
 class SpreadsheetError(Exception):
-    """Why a file or a cell was refused. `code` is a key of the `errors` table in the locale files."""
+    """An invalid file or cell. `code` is a key of the `errors` table in the locale files."""
 
     def __init__(self, code: str, **parameters: object) -> None:
         super().__init__(code, parameters)

@@ -12,7 +12,7 @@ from alcada.leads.schemas import LeadCreate
 from alcada.leads.service import add_lead
 
 BATCH_SIZE = 250
-# The connection pool is not fair: without a pause, the importer takes the write connection back at once.
+# The connection pool is not fair: without a pause between batches, other writers would starve.
 BATCH_PAUSE_SECONDS = 0.01
 
 

@@ -18,7 +18,7 @@ def remove_abandoned_files(settings: Settings) -> None:
 
 
 def remove_unreferenced_files(settings: Settings) -> None:
-    """Check only the files that have a marker, so that starting on the wrong database erases no archive."""
+    """Check only the files that have a marker, so that a wrong `database_path` deletes no older files."""
     marker_paths = list_expired_paths(settings.markers_directory)
     referenced_names = read_storage_paths(settings.database_path)
     for marker_path in marker_paths:

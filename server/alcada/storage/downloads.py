@@ -13,7 +13,7 @@ DOWNLOAD_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 
 def build_download_response(settings: Settings, record: StoredFileRecord) -> FileResponse:
-    """XML can hold scripts, so a file is an attachment, and sandboxed should a browser display it anyway."""
+    """XML can contain scripts, so every file is sent as an attachment with a sandbox policy."""
     return FileResponse(
         settings.files_directory / record.storage_path,
         filename=record.file_name,

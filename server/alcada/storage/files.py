@@ -1,4 +1,4 @@
-"""A file reaches the disk before a row names it, and from then on never changes. Backup relies on both."""
+"""A file is flushed before a row references it, and is immutable afterwards. Backup relies on both."""
 
 import os
 from collections.abc import Iterator
@@ -11,7 +11,7 @@ from alcada.core.settings import Settings
 
 
 def generate_file_path(settings: Settings) -> Path:
-    """Return an unused path. Its marker makes the cleanup job remove the file if no row comes to name it."""
+    """Return an unused path. Its marker makes the cleanup job remove the file if no row references it."""
     storage_name = generate_id()
     with translate_disk_full_errors():
         settings.markers_directory.mkdir(mode=0o700, exist_ok=True)

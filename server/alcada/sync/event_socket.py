@@ -50,7 +50,7 @@ async def send_events(
         while not disconnect_task.done():
             await socket.send_json({"type": event_type})
             event_type = await wait_for_event(change_event)
-            # A revoked token or a removed member must not learn even that something changed.
+            # A revoked token or a deactivated member must not receive change notifications.
             async with socket.app.state.sync_semaphore:
                 await run_in_threadpool(authenticate_member)
     finally:

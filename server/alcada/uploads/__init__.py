@@ -1,1 +1,1 @@
-"""The path of a multipart request from the network to a stored file and its row."""
+"""Multipart upload handling: parsing, file storage and row creation."""

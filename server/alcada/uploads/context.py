@@ -52,7 +52,7 @@ class UploadContext:
             record = await run_in_threadpool(
                 lambda: writer.call_service(response_type, add_row, form, metadata, file_path.name)
             )
-        # After any other failure the row may have committed, so the cleanup job decides.
+        # After any other failure the row may have committed, so the file is left to the cleanup job.
         except ApiError:
             await run_in_threadpool(file_path.unlink)
             raise

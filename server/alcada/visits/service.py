@@ -73,7 +73,7 @@ def mark_media_stored(visit: Visit, stored_id: str) -> None:
 
 
 def discard_pending_media(db_session: Session, actor: Actor, visit: Visit, media_ids: list[str]) -> None:
-    """Keep any of `media_ids` that is already stored: its phone only missed the upload's response."""
+    """Keep any of `media_ids` that is already stored, as after a lost upload response."""
     discarded_ids = [media_id for media_id in visit.pending_media_ids if media_id in media_ids]
     if not discarded_ids:
         return

@@ -1,4 +1,4 @@
-"""Draws the pictures that stand for visit photos."""
+"""Draws the sample visit photos."""
 
 from collections.abc import Callable
 from io import BytesIO

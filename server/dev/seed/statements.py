@@ -7,13 +7,14 @@ from dev.seed.context import SeedContext
 from dev.seed.files import attach_pdf
 
 YEAR_COUNT = 3
+AVERAGE_STRENGTH = 0.45
 
 
 def seed_statements(context: SeedContext, lead: Lead, strength: float) -> None:
-    """Enter statements that drift from an average company's towards `strength`, which runs from 0 to 1."""
+    """Save statements interpolated from `AVERAGE_STRENGTH` to `strength`, which ranges from 0 to 1."""
     net_sales = lead.requested_amount * 5.3
     for year_index in range(YEAR_COUNT):
-        year_strength = 0.45 + (strength - 0.45) * (year_index + 1) / YEAR_COUNT
+        year_strength = AVERAGE_STRENGTH + (strength - AVERAGE_STRENGTH) * (year_index + 1) / YEAR_COUNT
         net_sales *= 0.85 + 0.36 * year_strength
         figures = compute_figures(net_sales, year_strength)
         fiscal_year = context.start_time.year - YEAR_COUNT + year_index

@@ -96,7 +96,7 @@ def test_last_active_admin_cannot_be_removed(admin_client, agent_client, service
         call_service(admin_client, service_function, admin_client.user_id)
 
 
-def test_admin_can_give_up_the_role_when_another_remains(admin_client, agent_client):
+def test_admin_can_remove_their_own_role_when_another_remains(admin_client, agent_client):
     call_service(admin_client, set_admin_permissions, agent_client.user_id)
 
     member = call_service(admin_client, set_voter_permissions, admin_client.user_id)

@@ -69,7 +69,7 @@ def test_unknown_email_gets_the_same_page_as_a_wrong_password(anonymous_client, 
     assert unknown_response.text == known_response.text.replace(email, "unknown@example.com")
 
 
-def test_unknown_email_costs_one_hash_verification(anonymous_client, monkeypatch):
+def test_unknown_email_runs_one_hash_verification(anonymous_client, monkeypatch):
     password_hasher = Mock(wraps=passwords.password_hasher)
     monkeypatch.setattr(passwords, "password_hasher", password_hasher)
 

@@ -31,14 +31,14 @@ def test_invalid_time_gets_a_field_error(secretary_client, scheduled_at):
 
 
 def test_pages_list_meetings_in_chronological_order(secretary_client):
-    third, first, second = [
+    third_meeting, first_meeting, second_meeting = [
         schedule_committee(secretary_client, build_timestamp(days=days)) for days in (3, 1, 2)
     ]
 
     first_page = secretary_client.get("/committees", params={"limit": 2}).json()
     last_page = secretary_client.get("/committees", params={"cursor": first_page["nextCursor"]}).json()
 
-    assert (first_page["items"], last_page["items"]) == ([first, second], [third])
+    assert (first_page["items"], last_page["items"]) == ([first_meeting, second_meeting], [third_meeting])
 
 
 def test_secretary_reschedules_a_meeting(secretary_client, committee):

@@ -70,7 +70,7 @@ def test_markup_in_a_name_is_shown_as_text(admin_browser, agent_client):
 
 
 @pytest.mark.usefixtures("lead")
-def test_events_of_another_organization_are_left_out(other_organization_client):
+def test_events_of_another_organization_are_excluded(other_organization_client):
     assert "No changes found" in read_audit_log(create_browser(other_organization_client))
 
 
@@ -84,7 +84,7 @@ def test_lead_filter_finds_only_that_lead_even_if_deleted(admin_browser, agent_c
 
 
 @pytest.mark.usefixtures("lead")
-def test_person_filter_leaves_out_other_people(admin_browser, other_agent_client):
+def test_person_filter_excludes_other_people(admin_browser, other_agent_client):
     create_lead(other_agent_client)
 
     text = read_audit_log(admin_browser, actor_id=other_agent_client.user_id)

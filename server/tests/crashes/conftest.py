@@ -39,7 +39,7 @@ def start_server(settings, database, mailer, certificate_paths, setup_client):
 @pytest.fixture
 def crash_and_restart(start_server):
     def restart_after_crash(crash_point, send_request):
-        """Call `send_request(client)` against a server that dies at `crash_point`; return its successor."""
+        """Call `send_request(client)` on a server killed at `crash_point`; return the restarted server."""
         server = start_server(partial(inject_crash, crash_point))
         with suppress(httpx2.TransportError):
             send_request(server.client)

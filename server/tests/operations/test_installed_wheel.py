@@ -1,4 +1,4 @@
-"""Follows a lender's first day on a wheel that is installed outside the checkout."""
+"""Runs the deployment steps on a wheel that is installed outside the checkout."""
 
 import os
 import socket

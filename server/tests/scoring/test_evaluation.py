@@ -123,6 +123,8 @@ def test_higher_profit_never_lowers_the_score(figures, field_name, profits):
     scorecard = load_bundled_scorecard()
     statements = [build_statement(**figures | {field_name: profit}) for profit in profits]
 
-    lower, higher = (evaluate_statements(statement, scorecard=scorecard) for statement in statements)
+    lower_profit_score, higher_profit_score = (
+        evaluate_statements(statement, scorecard=scorecard).score for statement in statements
+    )
 
-    assert higher.score >= lower.score
+    assert higher_profit_score >= lower_profit_score

@@ -35,17 +35,17 @@ def test_score_is_an_integer_from_0_to_1000(ratios):
 @pytest.mark.parametrize("key", [key for key in RatioKey if key != "liabilities_to_assets"])
 @given(ratios=ratio_mappings, values=ascending_pairs)
 def test_higher_ratio_never_lowers_score(key, ratios, values):
-    lower, higher = values
+    lower_value, higher_value = values
 
-    assert compute_score({**ratios, key: higher}) >= compute_score({**ratios, key: lower})
+    assert compute_score({**ratios, key: higher_value}) >= compute_score({**ratios, key: lower_value})
 
 
 @given(ratios=ratio_mappings, values=ascending_pairs)
 def test_higher_leverage_never_raises_score(ratios, values):
-    lower, higher = values
+    lower_value, higher_value = values
     key = "liabilities_to_assets"
 
-    assert compute_score({**ratios, key: higher}) <= compute_score({**ratios, key: lower})
+    assert compute_score({**ratios, key: higher_value}) <= compute_score({**ratios, key: lower_value})
 
 
 @pytest.mark.parametrize(("value", "expected_score"), [(math.inf, 1000), (-math.inf, 0)])

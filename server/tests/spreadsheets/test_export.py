@@ -35,14 +35,14 @@ def test_characters_that_xml_forbids_are_dropped(database, admin_client, agent_c
     assert load_worksheet(export_workbook(database, admin_client))["A2"].value == "Alfa"
 
 
-def test_deleted_lead_is_left_out(database, admin_client, agent_client, lead):
+def test_deleted_lead_is_excluded(database, admin_client, agent_client, lead):
     agent_client.delete(f"/leads/{lead['id']}")
 
     assert load_worksheet(export_workbook(database, admin_client)).max_row == 1
 
 
 @pytest.mark.usefixtures("lead")
-def test_lead_of_another_organization_is_left_out(database, other_organization_client):
+def test_lead_of_another_organization_is_excluded(database, other_organization_client):
     assert load_worksheet(export_workbook(database, other_organization_client)).max_row == 1
 
 

@@ -66,9 +66,9 @@ UNUSABLE_FILES = {
 
 
 def get_file_error(content):
-    with pytest.raises(SpreadsheetError) as raised:
+    with pytest.raises(SpreadsheetError) as exception_info:
         parse_lead_file(content)
-    return raised.value
+    return exception_info.value
 
 
 @pytest.mark.parametrize("content", EQUIVALENT_FILES.values(), ids=EQUIVALENT_FILES)

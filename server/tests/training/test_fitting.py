@@ -28,11 +28,11 @@ def test_same_data_gives_same_model():
 
 
 def test_different_data_gives_different_version():
-    first = fit_scorecard(build_companies(random_seed=1))
+    first_scorecard = fit_scorecard(build_companies(random_seed=1))
 
-    second = fit_scorecard(build_companies(random_seed=2))
+    second_scorecard = fit_scorecard(build_companies(random_seed=2))
 
-    assert first.version != second.version
+    assert first_scorecard.version != second_scorecard.version
 
 
 def test_ratio_missing_only_for_defaults_earns_no_points():

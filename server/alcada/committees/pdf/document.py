@@ -41,7 +41,7 @@ def render_document(record: MeetingRecord, title: str, flowables: list[Flowable]
     document = BaseDocTemplate(
         output,
         pagesize=A4,
-        pageTemplates=[PageTemplate(frames=[frame], onPageEnd=reference_footer)],
+        pageTemplates=[PageTemplate(frames=[frame], onPageEnd=draw_footer_reference)],
         title=title,
         author=record.snapshot.organization_name,
         subject=record.snapshot.format_meeting_date(),
@@ -56,7 +56,7 @@ def render_document(record: MeetingRecord, title: str, flowables: list[Flowable]
     return output.getvalue()
 
 
-def reference_footer(canvas: Canvas, _document: BaseDocTemplate) -> None:
+def draw_footer_reference(canvas: Canvas, _document: BaseDocTemplate) -> None:
     """The page count is unknown until the end, so each page refers to a form that is defined then."""
     canvas.doForm(f"footer{canvas.getPageNumber()}")
 

@@ -14,7 +14,7 @@ from alcada.committees.pdf.text import build_paragraph, join_lines, split_printa
 from alcada.committees.snapshot import AttachmentSummary, MeetingRecord, MinutesSnapshot
 from alcada.committees.summaries import Fields, build_fields, format_quorum
 
-# Room for a section's heading and the first lines of its content.
+# Fits a section's heading and the first lines of its content.
 MIN_SECTION_HEIGHT = 35 * mm
 # About one page. ReportLab lays out the rest of a paragraph again on each page, which takes quadratic time.
 MAX_PARAGRAPH_LENGTH = 4000
