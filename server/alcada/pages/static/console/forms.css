@@ -118,6 +118,10 @@ form[aria-busy='true'] .button {
   flex: auto;
 }
 
+.inline-form:has(.date-range) > .field {
+  flex-basis: 10rem;
+}
+
 .date-range {
   display: flex;
   flex: 10 1 17rem;
