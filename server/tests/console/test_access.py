@@ -15,11 +15,11 @@ SIGN_IN_PATH = "/console/sign-in"
 
 @pytest.fixture
 def submit_sign_in(anonymous_client, database):
-    def submit_credentials(member_client, password=PASSWORD):
+    def submit_sign_in_form(member_client, password=PASSWORD):
         update_row(database, User, member_client.user_id, password_hash=get_password_hash())
         return submit_form(anonymous_client, SIGN_IN_PATH, email=member_client.email, password=password)
 
-    return submit_credentials
+    return submit_sign_in_form
 
 
 def test_root_redirects_a_visitor_to_sign_in(anonymous_client):
