@@ -21,14 +21,10 @@ from tests.support.committees import (
     withdraw_item,
 )
 from tests.support.leads import create_lead
+from tests.support.services import call_service
 from tests.support.statements import save_statement
 
 PAYLOAD = AnalystCriterionInput(name="Governance", result="attention", rationale="No audited statements.")
-
-
-def call_service(client, service_function, *arguments):
-    with client.app.state.database.begin_write() as db_session:
-        return service_function(db_session, client.actor, *arguments)
 
 
 @pytest.fixture
