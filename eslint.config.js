@@ -9,6 +9,7 @@ const FEATURE_TIERS = [
   ['committees'],
   ['visits'],
   ['tasks', 'documents', 'scoring', 'outbox', 'auth'],
+  ['drafts'],
   ['leads', 'media'],
 ];
 

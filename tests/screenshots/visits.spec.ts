@@ -34,7 +34,7 @@ test('a report written offline', async ({ page, context, t, captureScreen }) => 
   await getButton(page, t('close')).click();
   await captureScreen('visit-form-exit');
 
-  await page.getByText(t('visits:exit.keep')).click();
+  await page.getByText(t('drafts:keep')).click();
   await getButton(page, new RegExp(t('visits:draftNotice'))).waitFor();
   await captureScreen('visit-draft-notice');
 

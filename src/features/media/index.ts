@@ -1,10 +1,11 @@
 export { AudioRecordingContext } from './AudioRecordingContext';
-export { FileField, type FileOrigin } from './components/FileField';
+export { FileField, type FileSelection } from './components/FileField';
 export { MediaField, type MediaFieldProps } from './components/MediaField';
 export { MediaGrid } from './components/MediaGrid';
 export { MediaStrip } from './components/MediaStrip';
 export { UploadProgressBar } from './components/UploadProgressBar';
 export { useFilePicker } from './hooks/useFilePicker';
+export { useImportHandler } from './hooks/useImportHandler';
 export { useOpenFile } from './hooks/useOpenFile';
 export { formatFileDetails, getFileIcon, removeExtension } from './model/fileTypes';
 export {

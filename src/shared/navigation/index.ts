@@ -24,7 +24,8 @@ export type StackRoutes = {
   VisitDetail: { visitId: string };
   VisitCorrection: { visitId: string; entryId?: string };
 
-  DocumentForm: { leadId: string; entryId?: string };
+  /** `documentId` selects a draft or a refused upload. */
+  DocumentForm: { leadId: string; documentId?: string };
 
   StatementForm: { leadId: string; fiscalYear?: number; entryId?: string };
 

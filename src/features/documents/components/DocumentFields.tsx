@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, FormChipGroup, FormTextField } from '../../../shared/ui';
-import { FileField, type FileOrigin, type ImportedFile } from '../../media';
+import { useAppDispatch } from '../../../store';
+import { deleteUnqueuedFile, FileField, type FileSelection, type ImportedFile } from '../../media';
 import type { DocumentForm } from '../hooks/useDocumentForm';
 import { CATEGORIES } from '../model/categories';
 import { buildDefaultTitle } from '../model/documentForm';
@@ -13,24 +14,26 @@ export function DocumentFields({
   form: DocumentForm;
 }): ReactNode {
   const { t } = useTranslation('documents');
+  const dispatch = useAppDispatch();
   const {
     field: { value: attachment, onChange },
     fieldState,
   } = useController({ control, name: 'attachment' });
 
-  const selectFile = (importedFile: ImportedFile, origin: FileOrigin): void => {
-    onChange(importedFile);
-    // The generated name of a photo says nothing about its content.
+  const selectFile = ({ fileName, file, origin }: FileSelection): void => {
+    onChange({ fileName, file });
+    // The generated name of a photo does not describe its content.
     if (origin === 'files' && getValues('title').trim() === '') {
-      setValue('title', buildDefaultTitle(importedFile.fileName), { shouldValidate: true });
+      setValue('title', buildDefaultTitle(fileName), { shouldValidate: true });
     }
   };
 
-  const removeFile = (): void => {
-    if (attachment && getValues('title') === buildDefaultTitle(attachment.fileName)) {
+  const removeFile = ({ fileName, file }: ImportedFile): void => {
+    if (getValues('title') === buildDefaultTitle(fileName)) {
       setValue('title', '');
     }
     onChange(null);
+    void dispatch(deleteUnqueuedFile(file.storageName));
   };
 
   return (

@@ -8,9 +8,9 @@ import { useThemedStyles, type Theme } from '../../../shared/theme';
 import { ActionSheet, Badge, IconButton, ListItem, Notice, type SheetAction } from '../../../shared/ui';
 import {
   selectUploadEntry,
-  selectUsersById,
   useAppSelector,
   useFileSource,
+  useUserName,
   type FileEntry,
 } from '../../../store';
 import { SyncStateBadge } from '../../../sync';
@@ -36,7 +36,7 @@ export const DocumentRow = memo(function DocumentRow({
   const { openFile, shareFile, isOpening } = useOpenFile({ source, fileName, mimeType });
   const deleteAction = useDeleteAction(document);
   const uploadEntry = useAppSelector((state) => selectUploadEntry(state, id));
-  const uploaderName = useAppSelector((state) => selectUsersById(state).get(document.uploadedBy)?.name);
+  const uploaderName = useUserName(document.uploadedBy);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const actions: SheetAction[] = [
@@ -78,11 +78,7 @@ export const DocumentRow = memo(function DocumentRow({
       <ActionSheet
         isVisible={isMenuVisible}
         title={title}
-        subtitle={
-          document.isGenerated
-            ? t('list.generated')
-            : uploaderName && t('list.uploader', { name: uploaderName })
-        }
+        subtitle={document.isGenerated ? t('list.generated') : t('list.uploader', { name: uploaderName })}
         actions={actions}
         onClose={() => setIsMenuVisible(false)}
       />

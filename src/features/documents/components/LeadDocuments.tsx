@@ -17,7 +17,7 @@ interface LeadDocumentsProps {
   frozenAt?: string | null;
 }
 
-/** The documents of a lead, in one card a category. It does not scroll. */
+/** The documents of a lead, with one card per category. It does not scroll. */
 export function LeadDocuments({ leadId, isReadOnly = false, frozenAt }: LeadDocumentsProps): ReactNode {
   const { t } = useTranslation('documents');
   const { spacing } = useTheme();

@@ -1,25 +1,22 @@
 import type { DocumentRecord } from '../../../shared/api';
 import { selectUploadEntry, type AppThunk, type Change } from '../../../store';
 import { saveChanges } from '../../../sync';
+import { removeDraft } from '../../drafts';
 import type { DocumentInput } from './documentForm';
+import { DOCUMENT_DRAFT_TYPE } from './drafts';
 
-/** Queues the upload, in place of any earlier entry for `documentId`. */
-export function attachDocument(
-  documentId: string,
-  leadId: string,
-  { attachment, category, title }: DocumentInput,
-): AppThunk {
-  return (dispatch, getState) => {
+/** Queues the upload, replacing any earlier entry for `recordId`, and then removes the draft. */
+export function attachDocument({ recordId, leadId, attachment, category, title }: DocumentInput): AppThunk {
+  return async (dispatch, getState) => {
     const change: Change = {
       op: 'uploadDocument',
-      recordId: documentId,
+      recordId,
       title,
       payload: { leadId, category, title, fileName: attachment.fileName },
       file: attachment.file,
     };
-    return dispatch(
-      saveChanges([change], { replacesEntryId: selectUploadEntry(getState(), documentId)?.id }),
-    );
+    await dispatch(saveChanges([change], { replacesEntryId: selectUploadEntry(getState(), recordId)?.id }));
+    await dispatch(removeDraft(DOCUMENT_DRAFT_TYPE, recordId));
   };
 }
 

@@ -22,7 +22,7 @@ export function selectUploadPhase(state: RootState, documentId: string): UploadP
   return !entry.lastError && selectSyncState(state, documentId) === 'uploading' ? 'sending' : 'deferred';
 }
 
-/** `locked` lasts only while the lead is in committee, and spares a file that has not been uploaded. */
+/** `locked` applies while the lead is in committee, except to a document whose upload is still queued. */
 export function selectDeletePermission(
   state: RootState,
   document: DocumentRecord,

@@ -3,53 +3,43 @@ import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError, translateErrorBody } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/navigation';
-import {
-  ActionFooter,
-  Button,
-  FormBody,
-  Notice,
-  Screen,
-  showToast,
-  TopBar,
-  useUnsavedChangesGuard,
-} from '../../../shared/ui';
-import { selectLeadsById, selectUploadEntry, useAppDispatch, useAppSelector } from '../../../store';
+import { ActionFooter, Button, FormBody, Notice, Screen, showToast, TopBar } from '../../../shared/ui';
+import { selectUploadEntry, useAppDispatch, useAppSelector } from '../../../store';
+import { DraftExitSheet, ReplacementLeadCard, useDraftExit, useDraftLead } from '../../drafts';
 import { DocumentFields } from '../components/DocumentFields';
 import { UploadCard } from '../components/UploadCard';
 import { useDocumentForm } from '../hooks/useDocumentForm';
 import { attachDocument } from '../model/documentWrites';
+import { DOCUMENT_DRAFT_TYPE } from '../model/drafts';
 import { selectUploadPhase } from '../model/selectors';
 
-export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentForm'>): ReactNode {
-  const { leadId, entryId } = route.params;
-  const { t } = useTranslation('documents');
+export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): ReactNode {
+  const { t } = useTranslation(['documents', 'drafts']);
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
-  const { form, documentId } = useDocumentForm(entryId);
-  const { isDirty, isSubmitting } = form.formState;
-  const leaveScreen = useUnsavedChangesGuard(isDirty);
-  const lead = useAppSelector((state) => selectLeadsById(state).get(leadId));
+  const { form, initialDraft, isRestored } = useDocumentForm(route.params);
+  const documentId = initialDraft.recordId;
+  const lead = useDraftLead(initialDraft);
+  const draftExit = useDraftExit(DOCUMENT_DRAFT_TYPE, documentId);
   const entry = useAppSelector((state) => selectUploadEntry(state, documentId));
   const [isQueued, setIsQueued] = useState(false);
   const uploadPhase = useAppSelector((state) => (isQueued ? selectUploadPhase(state, documentId) : null));
 
-  const returnToLead = useCallback(
-    () => leaveScreen(() => navigation.popTo('LeadDetail', { leadId, tab: 'documents' })),
-    [leadId, leaveScreen, navigation],
-  );
+  const { closeSavedForm } = draftExit;
+  const leadId = lead.id ?? initialDraft.leadId;
+  const closeForm = useCallback(() => closeSavedForm({ leadId, tab: 'documents' }), [closeSavedForm, leadId]);
 
   useEffect(() => {
     if (isFocused && (uploadPhase === 'stored' || uploadPhase === 'deferred')) {
       showToast({ message: t(`upload.${uploadPhase}`) });
-      returnToLead();
+      closeForm();
     }
-  }, [isFocused, returnToLead, t, uploadPhase]);
+  }, [isFocused, closeForm, t, uploadPhase]);
 
   const submitForm = form.handleSubmit(async (documentInput) => {
     setIsQueued(false);
     try {
-      await dispatch(attachDocument(documentId, leadId, documentInput));
-      form.reset(documentInput);
+      await dispatch(attachDocument({ ...documentInput, leadId }));
       setIsQueued(true);
     } catch (error) {
       showToast({ message: describeError(error), tone: 'negative' });
@@ -60,15 +50,15 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
   const showsUpload = uploadPhase === 'sending' || uploadPhase === 'stored';
   const footer = showsUpload ? (
     <ActionFooter hint={t('upload.leaveHint')}>
-      <Button variant="outline" label={t('upload.leave')} onPress={returnToLead} />
+      <Button variant="outline" label={t('upload.leave')} onPress={closeForm} />
     </ActionFooter>
   ) : (
-    <ActionFooter hint={lead ? undefined : t('form.leadMissing')}>
+    <ActionFooter hint={lead.id ? undefined : t('drafts:leadRequired')}>
       <Button
         icon="paperclip"
         label={t('form.submit')}
-        isLoading={isSubmitting}
-        isDisabled={!lead}
+        isLoading={form.formState.isSubmitting}
+        isDisabled={!lead.id}
         onPress={submitForm}
       />
     </ActionFooter>
@@ -76,13 +66,22 @@ export function DocumentFormScreen({ navigation, route }: ScreenProps<'DocumentF
 
   return (
     <Screen
-      topBar={<TopBar variant="close" title={t('form.title')} subtitle={lead?.companyName} />}
+      topBar={<TopBar variant="close" title={t('form.title')} subtitle={lead.companyName} />}
       footer={footer}
     >
-      <FormBody>
-        {entry?.lastError && <Notice tone="negative" message={translateErrorBody(entry.lastError)} />}
-        {showsUpload ? entry && <UploadCard entry={entry} /> : <DocumentFields form={form} />}
-      </FormBody>
+      {showsUpload ? (
+        <FormBody>{entry && <UploadCard entry={entry} />}</FormBody>
+      ) : (
+        <FormBody>
+          {entry?.lastError && <Notice tone="negative" message={translateErrorBody(entry.lastError)} />}
+          {isRestored && !entry && !lead.isMissing && (
+            <Notice icon="rotate-ccw" message={t('drafts:restored')} />
+          )}
+          {lead.isMissing && <ReplacementLeadCard lead={lead} />}
+          <DocumentFields form={form} />
+        </FormBody>
+      )}
+      <DraftExitSheet title={t('form.exitTitle')} draftExit={draftExit} />
     </Screen>
   );
 }

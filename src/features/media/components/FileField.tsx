@@ -5,6 +5,7 @@ import { AppText, Card, Notice, PermissionNotice, SectionTitle } from '../../../
 import { useAppDispatch } from '../../../store';
 import { useCameraLauncher } from '../hooks/useCameraLauncher';
 import { useFilePicker } from '../hooks/useFilePicker';
+import { useImportHandler } from '../hooks/useImportHandler';
 import { importMedia, type ImportedFile } from '../model/fileImport';
 import { pickLibraryMedia } from '../model/library';
 import { CameraModal } from './camera/CameraModal';
@@ -12,19 +13,23 @@ import { SelectedFileCard } from './SelectedFileCard';
 import { SourceTile } from './SourceTile';
 import { TileGrid } from './TileGrid';
 
-export type FileOrigin = 'files' | 'camera' | 'library';
+type FileOrigin = 'files' | 'camera' | 'library';
+
+export interface FileSelection extends ImportedFile {
+  origin: FileOrigin;
+}
 
 interface FileFieldProps {
   value: ImportedFile | null;
   error?: string;
-  onSelect(importedFile: ImportedFile, origin: FileOrigin): void;
-  onRemove(): void;
+  onSelect(selection: FileSelection): void;
+  onRemove(importedFile: ImportedFile): void;
 }
 
 /** The single file of a form: picked, photographed or taken from the library. */
 export function FileField({ value, error, onSelect, onRemove }: FileFieldProps): ReactNode {
   return value ? (
-    <SelectedFileCard importedFile={value} onRemove={onRemove} />
+    <SelectedFileCard importedFile={value} onRemove={() => onRemove(value)} />
   ) : (
     <FileSourcesCard error={error} onSelect={onSelect} />
   );
@@ -34,6 +39,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
   const { t } = useTranslation('media');
   const dispatch = useAppDispatch();
   const pickFile = useFilePicker();
+  const selectFile = useImportHandler(onSelect);
   const { cameraState, openCamera, closeCamera } = useCameraLauncher();
   const [activeOrigin, setActiveOrigin] = useState<FileOrigin | null>(null);
   const [importErrorMessage, setImportErrorMessage] = useState<string | null>(null);
@@ -54,7 +60,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
     try {
       const importedFile = await openPicker();
       if (importedFile) {
-        onSelect(importedFile, origin);
+        selectFile({ ...importedFile, origin });
       }
     } catch (importError) {
       setImportErrorMessage(describeError(importError));
@@ -72,7 +78,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
           label={t('sources.files')}
           isLoading={activeOrigin === 'files'}
           isDisabled={isImporting}
-          onPress={() => runPicker('files', pickFile)}
+          onPress={() => void runPicker('files', pickFile)}
         />
         <SourceTile
           icon={cameraState === 'denied' ? 'camera-off' : 'camera'}
@@ -85,7 +91,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
           label={t('sources.library')}
           isLoading={activeOrigin === 'library'}
           isDisabled={isImporting}
-          onPress={() => runPicker('library', pickPhoto)}
+          onPress={() => void runPicker('library', pickPhoto)}
         />
       </TileGrid>
       {cameraState === 'denied' && <PermissionNotice icon="camera-off" message={t('camera.denied')} />}
@@ -99,7 +105,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
       {cameraState === 'open' && (
         <CameraModal
           title={t('file.cameraTitle')}
-          onCapture={(photo) => onSelect(photo, 'camera')}
+          onCapture={(photo) => selectFile({ ...photo, origin: 'camera' })}
           onClose={closeCamera}
         />
       )}

@@ -6,7 +6,14 @@ import {
   buildVisitChanges,
 } from '../../../../tests/support/changes';
 import { FakeFileStore } from '../../../../tests/support/device';
-import { buildLead, buildMediaItem, buildTask, buildVisit } from '../../../../tests/support/records';
+import { fillField } from '../../../../tests/support/interactions';
+import {
+  buildLead,
+  buildMediaItem,
+  buildStatement,
+  buildTask,
+  buildVisit,
+} from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import * as listItemModule from '../../../shared/ui/lists/ListItem';
 import { selectEntries, type Change } from '../../../store';
@@ -15,6 +22,7 @@ import { saveChanges } from '../../../sync';
 const MEGABYTE = 1024 ** 2;
 const LEAD = buildLead();
 const VISIT = buildVisit({ leadId: LEAD.id });
+const STATEMENT = buildStatement({ leadId: LEAD.id });
 const STORED_PHOTO = buildMediaItem({ parentId: VISIT.id, sizeBytes: 4 * MEGABYTE });
 const VIDEO_UPLOAD: Change = {
   op: 'uploadMedia',
@@ -25,7 +33,12 @@ const VIDEO_UPLOAD: Change = {
 };
 
 async function renderPendingUploads({ isOffline = false } = {}) {
-  const records = { leads: [LEAD], visits: [VISIT], mediaItems: [STORED_PHOTO] };
+  const records = {
+    leads: [LEAD],
+    visits: [VISIT],
+    mediaItems: [STORED_PHOTO],
+    financialStatements: [STATEMENT],
+  };
   const app = await renderScreen('PendingUploads', undefined, { isOffline, records });
   const { fileStore } = app.services;
   fileStore.writeBytes(fileStore.getUri('video.mp4'), new Uint8Array(1));
@@ -193,6 +206,22 @@ describe('a refused entry', () => {
     await pressButton(`Edit: ${title}`);
 
     expect(screen.getByDisplayValue(title)).toBeOnTheScreen();
+  });
+
+  it('opens a refused statement in its form with the unsent figure', async () => {
+    const { server, navigation } = await renderPendingUploads();
+    server.setError(`PUT /leads/${LEAD.id}/financial-statements/${STATEMENT.fiscalYear}`, 422, {
+      code: 'validation_failed',
+    });
+    await act(async () =>
+      navigation.navigate('StatementForm', { leadId: LEAD.id, fiscalYear: STATEMENT.fiscalYear }),
+    );
+    await fillField('Net profit or loss', '123456');
+    await pressButton(/^Save/);
+
+    await pressButton(/^Edit: Metalúrgica Serra Azul/);
+
+    expect(screen.getByLabelText('Net profit or loss')).toHaveDisplayValue(/123,456\.00/);
   });
 
   it('shows its text for copying after its record is gone', async () => {

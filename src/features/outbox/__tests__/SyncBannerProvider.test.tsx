@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildLeadUpdate, buildTaskCreation } from '../../../../tests/support/changes';
-import { buildLead, buildTask } from '../../../../tests/support/records';
+import { pressButton } from '../../../../tests/support/interactions';
+import { buildCommittee, buildLead, buildTask, SECRETARY } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { forceSync, saveChanges } from '../../../sync';
 
@@ -26,9 +27,29 @@ describe('the banner', () => {
   it('opens Pending uploads', async () => {
     const { navigation } = await renderToday({ isOffline: true });
 
-    await fireEventAsync.press(screen.getByRole('button', { name: /^Offline/ }));
+    await pressButton(/^Offline/);
 
     expect(navigation.getCurrentRoute()?.name).toBe('PendingUploads');
+  });
+
+  it('is absent from Pending uploads', async () => {
+    await renderScreen('PendingUploads', undefined, { isOffline: true });
+
+    expect(screen.queryByRole('button', { name: /^Offline/ })).not.toBeOnTheScreen();
+  });
+
+  it('leaves the recording indicator on Pending uploads', async () => {
+    const committee = buildCommittee({ status: 'in_session' });
+    const { navigation } = await renderScreen(
+      'Meeting',
+      { committeeId: committee.id },
+      { user: SECRETARY, records: { committees: [committee] } },
+    );
+    await pressButton('Record');
+
+    await act(async () => navigation.navigate('PendingUploads'));
+
+    expect(screen.getByRole('button', { name: /^Recording/ })).toBeOnTheScreen();
   });
 
   it('reports an unreachable server', async () => {

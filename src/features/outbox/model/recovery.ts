@@ -65,7 +65,7 @@ export function getEditRoute(entry: OutboxEntry): Route | null {
     case 'updateVisit':
       return ['VisitCorrection', { visitId: recordId, entryId }];
     case 'uploadDocument':
-      return ['DocumentForm', { leadId: entry.payload.leadId, entryId }];
+      return ['DocumentForm', { leadId: entry.payload.leadId, documentId: recordId }];
     case 'saveStatement':
       return [
         'StatementForm',

@@ -34,11 +34,7 @@ export function PendingUploadsScreen(): ReactNode {
   );
 
   return (
-    <Screen
-      hidesBanner
-      topBar={<TopBar title={t('title')} subtitle={lastSyncLabel} />}
-      footer={<SyncNowFooter />}
-    >
+    <Screen topBar={<TopBar title={t('title')} subtitle={lastSyncLabel} />} footer={<SyncNowFooter />}>
       <GroupedList
         sections={sections}
         getItemKey={(upload) => upload.key}

@@ -1,15 +1,30 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildTaskCreation, buildVisitChanges } from '../../../../tests/support/changes';
-import { ADMIN, AGENT, buildLead, SECRETARY, VOTER } from '../../../../tests/support/records';
+import {
+  ADMIN,
+  AGENT,
+  buildAgendaItem,
+  buildCommittee,
+  buildLead,
+  SECRETARY,
+  VOTER,
+} from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
 import { draftChanged, selectEntries, selectIsSignedIn } from '../../../store';
 import { saveChanges } from '../../../sync';
-import { loadDraft, storeDraft } from '../../visits/model/drafts';
+import { saveCommentDraft } from '../../committees/model/castVote';
+import { editMinutes } from '../../committees/model/minutes';
+import { DOCUMENT_DRAFT_TYPE, loadDocumentDraft } from '../../documents/model/drafts';
+import { storeDraft } from '../../drafts/model/formDrafts';
+import { loadVisitDraft, VISIT_DRAFT_TYPE } from '../../visits/model/drafts';
 
 const LEAD = buildLead();
+const COMMITTEE = buildCommittee({ status: 'in_session', attendeeIds: [VOTER.id] });
+const AGENDA_ITEM = buildAgendaItem(COMMITTEE, LEAD);
 
 function renderSettings({ user = AGENT, isOffline = false } = {}) {
-  return renderScreen('Tabs', { screen: 'Settings' }, { user, isOffline, records: { leads: [LEAD] } });
+  const records = { leads: [LEAD], committees: [COMMITTEE], agendaItems: [AGENDA_ITEM] };
+  return renderScreen('Tabs', { screen: 'Settings' }, { user, isOffline, records });
 }
 
 async function renderSettingsWithUnsentVisit() {
@@ -142,13 +157,44 @@ describe('signing out', () => {
 
   it('offers to finish a visit draft when the outbox is empty', async () => {
     const { store } = await renderSettings();
-    const draft = { ...store.dispatch(loadDraft(LEAD.id)), findings: 'Two shifts running' };
-    await act(async () => store.dispatch(storeDraft(draft)));
+    const draft = { ...store.dispatch(loadVisitDraft(LEAD.id)), findings: 'Two shifts running' };
+    await act(async () => store.dispatch(storeDraft(VISIT_DRAFT_TYPE, draft)));
 
     await pressButton('Sign out');
     await pressButton(/Finish your visit report/);
 
     expect(await screen.findByDisplayValue('Two shifts running')).toBeOnTheScreen();
+  });
+
+  it('offers to finish a document draft', async () => {
+    const { store } = await renderSettings();
+    const draft = { ...store.dispatch(loadDocumentDraft(LEAD.id)).initialDraft, title: 'Signed guarantee' };
+    await act(async () => store.dispatch(storeDraft(DOCUMENT_DRAFT_TYPE, draft)));
+
+    await pressButton('Sign out');
+    await pressButton(/Finish attaching your document/);
+
+    expect(await screen.findByDisplayValue('Signed guarantee')).toBeOnTheScreen();
+  });
+
+  it('offers to review a draft of the minutes', async () => {
+    const { store } = await renderSettings({ user: SECRETARY });
+    await act(async () => store.dispatch(editMinutes(COMMITTEE, 'Quorum confirmed')));
+
+    await pressButton('Sign out');
+    await pressButton(/Review the minutes and recording/);
+
+    expect(await screen.findByDisplayValue('Quorum confirmed')).toBeOnTheScreen();
+  });
+
+  it('offers to review a vote comment', async () => {
+    const { store } = await renderSettings({ user: VOTER });
+    await act(async () => store.dispatch(saveCommentDraft(AGENDA_ITEM.id, 'Needs a guarantor')));
+
+    await pressButton('Sign out');
+    await pressButton(/Review your vote comment/);
+
+    expect(await screen.findByDisplayValue('Needs a guarantor')).toBeOnTheScreen();
   });
 
   it('keeps the session and the unsent work when the confirmation is cancelled', async () => {

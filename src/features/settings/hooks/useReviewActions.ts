@@ -3,11 +3,14 @@ import { useStackNavigation } from '../../../shared/navigation';
 import type { IconName, SheetAction } from '../../../shared/ui';
 import { useAppSelector } from '../../../store';
 import { selectCommentDraftItems, selectDraftCommitteeIds } from '../../committees';
+import { DOCUMENT_DRAFT_TYPE } from '../../documents';
+import { useUnfinishedDrafts } from '../../drafts';
 import { selectPendingCount } from '../../outbox';
-import { selectVisitDraftLeadIds } from '../../visits';
+import { VISIT_DRAFT_TYPE } from '../../visits';
 
 const DRAFT_ICONS = {
   visitDrafts: 'map-pin',
+  documentDrafts: 'paperclip',
   meetingDrafts: 'edit-3',
   commentDrafts: 'message-square',
 } satisfies Record<string, IconName>;
@@ -17,9 +20,10 @@ export function useReviewActions(): SheetAction[] {
   const { t } = useTranslation(['settings', 'outbox']);
   const navigation = useStackNavigation();
   const pendingCount = useAppSelector(selectPendingCount);
-  const leadIds = useAppSelector(selectVisitDraftLeadIds);
+  const visitDrafts = useUnfinishedDrafts(VISIT_DRAFT_TYPE);
+  const documentDrafts = useUnfinishedDrafts(DOCUMENT_DRAFT_TYPE);
   const committeeIds = useAppSelector(selectDraftCommitteeIds);
-  const itemIds = useAppSelector(selectCommentDraftItems).map((item) => item.id);
+  const agendaItems = useAppSelector(selectCommentDraftItems);
 
   const uploadsAction: SheetAction = {
     label: t('signOut.unsentWork.reviewUploads'),
@@ -29,30 +33,37 @@ export function useReviewActions(): SheetAction[] {
     onPress: () => navigation.navigate('PendingUploads'),
   };
 
-  function buildDraftAction(
+  function buildDraftAction<Target>(
     kind: keyof typeof DRAFT_ICONS,
-    recordIds: string[],
-    openDraft: (recordId: string) => void,
+    targets: Target[],
+    openDraft: (target: Target) => void,
   ): SheetAction | null {
-    const [firstRecordId] = recordIds;
-    if (!firstRecordId) {
+    const [firstTarget] = targets;
+    if (!firstTarget) {
       return null;
     }
     return {
       label: t(`signOut.unsentWork.${kind}`),
-      description: t('signOut.unsentWork.draftCount', { count: recordIds.length }),
+      description: t('signOut.unsentWork.draftCount', { count: targets.length }),
       icon: DRAFT_ICONS[kind],
       hasChevron: true,
-      onPress: () => openDraft(firstRecordId),
+      onPress: () => openDraft(firstTarget),
     };
   }
 
   return [
     pendingCount > 0 ? uploadsAction : null,
-    buildDraftAction('visitDrafts', leadIds, (leadId) => navigation.navigate('VisitForm', { leadId })),
+    buildDraftAction('visitDrafts', visitDrafts, ({ leadId }) =>
+      navigation.navigate('VisitForm', { leadId }),
+    ),
+    buildDraftAction('documentDrafts', documentDrafts, ({ leadId }) =>
+      navigation.navigate('DocumentForm', { leadId }),
+    ),
     buildDraftAction('meetingDrafts', committeeIds, (committeeId) =>
       navigation.navigate('Meeting', { committeeId }),
     ),
-    buildDraftAction('commentDrafts', itemIds, (itemId) => navigation.navigate('AgendaItem', { itemId })),
+    buildDraftAction('commentDrafts', agendaItems, ({ id }) =>
+      navigation.navigate('AgendaItem', { itemId: id }),
+    ),
   ].filter((action) => action !== null);
 }

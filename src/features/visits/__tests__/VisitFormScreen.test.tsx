@@ -283,7 +283,7 @@ describe('draft', () => {
     expect(storedDrafts).toContain('Two shifts running.');
   });
 
-  test('receives the selection of a picker that outlived the app', async () => {
+  test('receives the selection of a picker that was open when the app was destroyed', async () => {
     const { services } = await renderForm();
     services.mediaPicker.pickMedia = () => new Promise(() => {});
     await pressButton('Library');
@@ -299,11 +299,34 @@ describe('draft', () => {
     await pickFromLibrary(services, [createPhoto(services.fileStore)]);
 
     await pressButton('Close');
-    await pressButton(/Discard report/);
+    await pressButton(/Discard draft/);
 
     expect(screen.queryByText('Visit report')).not.toBeOnTheScreen();
     expect(selectHasUnsentWork(store.getState())).toBe(false);
     expect(services.fileStore.listStorageNames()).toEqual([]);
+  });
+
+  test('a photo imported after the draft is discarded leaves no file', async () => {
+    const { services } = await renderForm();
+    let resolveSelection: (selection: CapturedMedia[]) => void;
+    services.mediaPicker.pickMedia = () => new Promise((resolve) => (resolveSelection = resolve));
+    await pressButton('Library');
+    await pressButton('Close');
+    await pressButton(/Discard draft/);
+
+    await act(async () => resolveSelection([createPhoto(services.fileStore)]));
+
+    expect(services.fileStore.listStorageNames()).toEqual([]);
+  });
+
+  test('closing during an import warns that the draft will lack its files', async () => {
+    const { services } = await renderForm();
+    services.mediaPicker.pickMedia = () => new Promise(() => {});
+    await pressButton('Library');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Without the photos and videos still being added')).toBeOnTheScreen();
   });
 
   test('a kept draft reopens from Today', async () => {

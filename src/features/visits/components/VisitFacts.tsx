@@ -3,14 +3,13 @@ import { useTranslation } from 'react-i18next';
 import type { VisitRecord } from '../../../shared/api';
 import { formatDate, formatTime } from '../../../shared/lib';
 import { AppText, Avatar, ListGroup, ListItem } from '../../../shared/ui';
-import { selectUsersById, useAppSelector } from '../../../store';
+import { useUserName } from '../../../store';
 import { formatLocation } from '../model/coordinates';
 
 /** Who made the visit, when and where. */
 export function VisitFacts({ visit }: { visit: VisitRecord }): ReactNode {
   const { t } = useTranslation('visits');
-  const authorName =
-    useAppSelector((state) => selectUsersById(state).get(visit.authorId)?.name) ?? t('detail.unknownAuthor');
+  const authorName = useUserName(visit.authorId);
   const { lat, lng, accuracyMeters } = visit;
   const locationText = lat !== null && lng !== null ? formatLocation({ lat, lng, accuracyMeters }) : null;
 

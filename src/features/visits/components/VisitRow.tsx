@@ -6,7 +6,7 @@ import { formatRelativeDateTime, useNow } from '../../../shared/lib';
 import { useStackNavigation } from '../../../shared/navigation';
 import { useThemedStyles, type Theme } from '../../../shared/theme';
 import { AppText, IconCircle, ListItem } from '../../../shared/ui';
-import { selectUsersById, useAppSelector } from '../../../store';
+import { useAppSelector, useUserName } from '../../../store';
 import { SyncStateBadge } from '../../../sync';
 import { MediaStrip } from '../../media';
 import { selectVisitMedia } from '../model/selectors';
@@ -15,7 +15,7 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: VisitRecord }
   const navigation = useStackNavigation();
   const styles = useThemedStyles(createStyles);
   const now = useNow();
-  const authorName = useAppSelector((state) => selectUsersById(state).get(visit.authorId)?.name);
+  const authorName = useUserName(visit.authorId);
   const mediaItems = useAppSelector((state) => selectVisitMedia(state, visit), shallowEqual);
   const openVisit = (): void => navigation.navigate('VisitDetail', { visitId: visit.id });
 
@@ -23,7 +23,7 @@ export const VisitRow = memo(function VisitRow({ visit }: { visit: VisitRecord }
     <ListItem
       leading={<IconCircle icon="map-pin" size="small" />}
       title={visit.purpose}
-      subtitle={[formatRelativeDateTime(visit.visitedAt, now), authorName].filter(Boolean).join(' · ')}
+      subtitle={`${formatRelativeDateTime(visit.visitedAt, now)}\n${authorName}`}
       trailing={<SyncStateBadge recordId={visit.id} />}
       onPress={openVisit}
     >

@@ -9,6 +9,7 @@ import {
   importSelection,
   MAX_MEDIA_COUNT,
   pickLibraryMedia,
+  useImportHandler,
   type ImportedMedia,
   type MediaFieldProps,
 } from '../../media';
@@ -24,7 +25,9 @@ export function useVisitMedia({ control, getValues }: UseFormReturn<VisitDraft>)
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const remainingCount = MAX_MEDIA_COUNT - mediaField.value.length;
 
-  const addMedia = (media: ImportedMedia): void => mediaField.onChange([...getValues('mediaItems'), media]);
+  const addMedia = useImportHandler((media: ImportedMedia) =>
+    mediaField.onChange([...getValues('mediaItems'), media]),
+  );
 
   const removeMedia = (media: ImportedMedia): void => {
     mediaField.onChange(getValues('mediaItems').filter(({ id }) => id !== media.id));
@@ -49,7 +52,7 @@ export function useVisitMedia({ control, getValues }: UseFormReturn<VisitDraft>)
   const pickSelection = async (): Promise<CapturedMedia[]> => {
     setErrorMessage(null);
     pickerField.onChange(true);
-    // Android may destroy the app while the picker is in front.
+    // Android may destroy the app while the picker is in the foreground.
     await dispatch(flushDrafts());
     return dispatch(pickLibraryMedia({ selectionLimit: remainingCount, allowsVideos: true }));
   };

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import { buildTextSchema } from '../../../shared/lib';
+import { DRAFT_IDENTITY_SHAPE } from '../../drafts';
 import { isWithinRange, parseCoordinates, type Coordinates } from './coordinates';
 import type { VisitDraft } from './drafts';
 
@@ -20,9 +21,7 @@ export function buildVisitTextSchema(t: TFunction<'visits'>): z.ZodType<VisitTex
 export function buildVisitDraftSchema(t: TFunction<'visits'>): z.ZodType<VisitDraft, VisitDraft> {
   return z.object({
     ...buildTextShape(t),
-    visitId: z.string(),
-    leadId: z.string(),
-    companyName: z.string(),
+    ...DRAFT_IDENTITY_SHAPE,
     visitedAt: z.string(),
     location: z.custom<VisitDraft['location']>(),
     followUpAt: z.string().nullable(),

@@ -1,8 +1,9 @@
 import { createLocalError, type VisitRecord } from '../../../shared/api';
 import type { AppThunk, Change } from '../../../store';
 import { saveChanges } from '../../../sync';
+import { removeDraft } from '../../drafts';
 import type { ImportedMedia } from '../../media';
-import { removeDraft, type VisitDraft } from './drafts';
+import { VISIT_DRAFT_TYPE, type VisitDraft } from './drafts';
 import { buildFollowUpTitle } from './followUp';
 import { selectIsUnsynced } from './selectors';
 
@@ -17,7 +18,7 @@ export function saveVisit(draft: VisitDraft): AppThunk {
       changes.push(buildFollowUpCreation(draft, services.crypto.generateUuid(), draft.followUpAt));
     }
     await dispatch(saveChanges(changes));
-    await dispatch(removeDraft(draft));
+    await dispatch(removeDraft(VISIT_DRAFT_TYPE, draft.recordId));
   };
 }
 
@@ -35,7 +36,7 @@ function buildVisitCreation(draft: VisitDraft): Change {
   const { leadId, visitedAt, location, purpose, findings, nextSteps } = draft;
   return {
     op: 'createVisit',
-    recordId: draft.visitId,
+    recordId: draft.recordId,
     title: purpose,
     payload: {
       leadId,
@@ -58,7 +59,7 @@ function buildMediaUpload(draft: VisitDraft, media: ImportedMedia): Change {
     op: 'uploadMedia',
     recordId: media.id,
     title: draft.purpose,
-    payload: { parentType: 'visit', parentId: draft.visitId, kind, fileName, durationSec, capturedAt },
+    payload: { parentType: 'visit', parentId: draft.recordId, kind, fileName, durationSec, capturedAt },
     file: media.file,
   };
 }

@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
-import { FormProvider, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { describeError } from '../../../shared/api';
 import type { ScreenProps } from '../../../shared/navigation';
 import {
@@ -14,48 +13,39 @@ import {
   Screen,
   showToast,
   TopBar,
-  useExitGuard,
 } from '../../../shared/ui';
-import { selectHasSynced, selectLeadsById, useAppDispatch, useAppSelector } from '../../../store';
-import { LeadPickerField } from '../../leads';
+import { useAppDispatch } from '../../../store';
+import { DraftExitSheet, ReplacementLeadCard, useDraftExit, useDraftLead } from '../../drafts';
 import { MediaField } from '../../media';
-import { DraftExitSheet } from '../components/DraftExitSheet';
 import { FollowUpField } from '../components/FollowUpField';
 import { LocationRow } from '../components/LocationRow';
 import { VisitDateRow } from '../components/VisitDateRow';
 import { NextStepsField, ObservationFields } from '../components/VisitTextFields';
 import { useVisitForm } from '../hooks/useVisitForm';
 import { useVisitMedia } from '../hooks/useVisitMedia';
-import { hasUserInput } from '../model/drafts';
+import { VISIT_DRAFT_TYPE } from '../model/drafts';
 import { saveVisit } from '../model/visitWrites';
 
-export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>): ReactNode {
-  const { t } = useTranslation('visits');
+export function VisitFormScreen({ route }: ScreenProps<'VisitForm'>): ReactNode {
+  const { t } = useTranslation(['visits', 'drafts']);
   const dispatch = useAppDispatch();
-  const { form, isRestored } = useVisitForm(route.params.leadId);
-  const { control, formState, getValues, handleSubmit } = form;
+  const { form, initialDraft } = useVisitForm(route.params.leadId);
+  const { control, formState, handleSubmit } = form;
   const mediaFieldProps = useVisitMedia(form);
-
-  const lead = useAppSelector((state) => selectLeadsById(state).get(route.params.leadId));
-  const isLeadMissing = useAppSelector(selectHasSynced) && !lead;
-  const [replacementLeadId, setReplacementLeadId] = useState<string | null>(null);
-  const leadId = isLeadMissing ? replacementLeadId : route.params.leadId;
-
-  const [blockedExit, setBlockedExit] = useState<{ resumeExit(): void } | null>(null);
-  const leaveScreen = useExitGuard(useWatch({ control, compute: hasUserInput }), (resumeExit) => {
-    Keyboard.dismiss();
-    setBlockedExit({ resumeExit });
-  });
+  const lead = useDraftLead(initialDraft);
+  const draftExit = useDraftExit(VISIT_DRAFT_TYPE, initialDraft.recordId);
+  const isRestored = VISIT_DRAFT_TYPE.hasUserInput(initialDraft);
 
   const submitForm = handleSubmit(async (draft) => {
+    const leadId = lead.id;
     if (!leadId) {
-      showToast({ message: t('form.leadRequired'), tone: 'warning' });
+      showToast({ message: t('drafts:leadRequired'), tone: 'warning' });
       return;
     }
     try {
       await dispatch(saveVisit({ ...draft, leadId }));
       showToast({ message: t('form.saved') });
-      leaveScreen(() => navigation.popTo('LeadDetail', { leadId, tab: 'activity' }));
+      draftExit.closeSavedForm({ leadId, tab: 'activity' });
     } catch (error) {
       showToast({ message: describeError(error), tone: 'negative' });
     }
@@ -63,13 +53,7 @@ export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>)
 
   return (
     <Screen
-      topBar={
-        <TopBar
-          variant="close"
-          title={t('form.title')}
-          subtitle={lead?.companyName ?? getValues('companyName')}
-        />
-      }
+      topBar={<TopBar variant="close" title={t('form.title')} subtitle={lead.companyName} />}
       footer={
         <ActionFooter hint={mediaFieldProps.isImporting ? t('form.importing') : undefined}>
           <Button
@@ -82,17 +66,8 @@ export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>)
       }
     >
       <FormBody>
-        {isRestored && !isLeadMissing && <Notice icon="rotate-ccw" message={t('form.restored')} />}
-        {isLeadMissing && (
-          <Card>
-            <Notice tone="warning" message={t('form.leadMissing')} />
-            <LeadPickerField
-              label={t('fields.lead')}
-              value={replacementLeadId}
-              onChange={setReplacementLeadId}
-            />
-          </Card>
-        )}
+        {isRestored && !lead.isMissing && <Notice icon="rotate-ccw" message={t('drafts:restored')} />}
+        {lead.isMissing && <ReplacementLeadCard lead={lead} />}
         <ListGroup>
           {/* A draft can be reopened far from the client, so it keeps the location that it has. */}
           <LocationRow control={control} locatesOnMount={!isRestored} />
@@ -110,10 +85,9 @@ export function VisitFormScreen({ navigation, route }: ScreenProps<'VisitForm'>)
         </FormProvider>
       </FormBody>
       <DraftExitSheet
-        isVisible={blockedExit !== null}
-        getDraft={getValues}
-        onExit={() => blockedExit?.resumeExit()}
-        onClose={() => setBlockedExit(null)}
+        title={t('form.exitTitle')}
+        draftExit={draftExit}
+        isImporting={mediaFieldProps.isImporting}
       />
     </Screen>
   );

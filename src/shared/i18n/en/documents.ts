@@ -1,4 +1,6 @@
 export const documents = {
+  draftNotice: 'Finish attaching your document',
+  untitled: 'Untitled',
   categories: {
     contract: 'Contract',
     financials: 'Financials',
@@ -16,13 +18,13 @@ export const documents = {
     fileRequired: 'Add the file that you want to attach.',
     categoryRequired: 'Choose a category.',
     titleRequired: 'Enter a title.',
-    leadMissing: 'This lead was deleted, so nothing can be attached to it.',
+    exitTitle: 'This document is not attached yet',
   },
   upload: {
     progress: 'Upload of {{title}}',
     waiting: 'Waiting for earlier uploads',
     sentSize: '{{sentSize}} of {{totalSize}}',
-    leave: 'Back to the lead',
+    leave: 'Keep working',
     leaveHint: 'The upload continues if you leave this screen.',
     stored: 'Document attached.',
     deferred: 'Saved on this phone. It will be uploaded automatically.',

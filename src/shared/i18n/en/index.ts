@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { committees } from './committees';
 import { common } from './common';
 import { documents } from './documents';
+import { drafts } from './drafts';
 import { errors } from './errors';
 import { funnel } from './funnel';
 import { leadDetail } from './leadDetail';
@@ -25,6 +26,7 @@ export const en = {
   committees,
   common,
   documents,
+  drafts,
   errors,
   funnel,
   leadDetail,

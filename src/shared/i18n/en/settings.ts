@@ -37,6 +37,7 @@ export const settings = {
       subtitle: 'Signing out erases it from this phone.',
       reviewUploads: 'Review pending uploads',
       visitDrafts: 'Finish your visit report',
+      documentDrafts: 'Finish attaching your document',
       meetingDrafts: 'Review the minutes and recording',
       commentDrafts: 'Review your vote comment',
       draftCount_one: '1 draft',

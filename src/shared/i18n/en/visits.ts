@@ -1,7 +1,6 @@
 export const visits = {
   draftNotice: 'Finish your visit report',
   fields: {
-    lead: 'Lead',
     visitedAt: 'Visit date',
     address: 'Address',
     purpose: 'Purpose',
@@ -18,21 +17,12 @@ export const visits = {
     title: 'Visit report',
     save: 'Save visit',
     saved: 'Visit saved.',
-    restored: 'Draft restored. Continue where you left off.',
+    exitTitle: 'This visit is not saved yet',
     importing: 'Adding photos and videos…',
     purposeRequired: 'Enter the purpose of the visit.',
-    leadMissing: 'This lead was deleted or merged. Your report is safe: choose the lead it belongs to.',
-    leadRequired: 'Choose a lead at the top of the report.',
     skippedMedia_zero: 'Every item was added.',
     skippedMedia_one: '1 item was not added.',
     skippedMedia_other: '{{count}} items were not added.',
-  },
-  exit: {
-    title: 'This visit is not saved yet',
-    keep: 'Keep as a draft',
-    keepHint: 'Finish it later from Today or the lead',
-    discard: 'Discard report',
-    discardHint: 'Deletes its text, photos and videos',
   },
   location: {
     title: 'Location',
@@ -72,7 +62,6 @@ export const visits = {
   detail: {
     title: 'Visit',
     noAddress: 'No address',
-    unknownAuthor: 'Former member',
     corrected: 'Text corrected on {{date}} at {{time}}',
     local: 'Saved on this phone. It will be sent as soon as you are connected.',
     missingMedia_zero: 'Every file has arrived.',

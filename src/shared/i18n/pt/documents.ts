@@ -1,6 +1,8 @@
 import type { documents as english } from '../en/documents';
 
 export const documents: typeof english = {
+  draftNotice: 'Termine de anexar o documento',
+  untitled: 'Sem título',
   categories: {
     contract: 'Contrato',
     financials: 'Financeiro',
@@ -18,13 +20,13 @@ export const documents: typeof english = {
     fileRequired: 'Adicione o arquivo que você quer anexar.',
     categoryRequired: 'Escolha uma categoria.',
     titleRequired: 'Informe um título.',
-    leadMissing: 'Este lead foi excluído e não aceita mais anexos.',
+    exitTitle: 'Este documento ainda não foi anexado',
   },
   upload: {
     progress: 'Envio de {{title}}',
     waiting: 'Aguardando os envios anteriores',
     sentSize: '{{sentSize}} de {{totalSize}}',
-    leave: 'Voltar ao lead',
+    leave: 'Continuar trabalhando',
     leaveHint: 'O envio continua se você sair desta tela.',
     stored: 'Documento anexado.',
     deferred: 'Salvo neste celular. Será enviado automaticamente.',

@@ -40,6 +40,7 @@ export const settings: typeof english = {
       subtitle: 'Ao sair, ele será apagado deste celular.',
       reviewUploads: 'Revisar envios pendentes',
       visitDrafts: 'Concluir relatório de visita',
+      documentDrafts: 'Terminar de anexar documento',
       meetingDrafts: 'Revisar ata e gravação',
       commentDrafts: 'Revisar comentário do voto',
       draftCount_one: '1 rascunho',

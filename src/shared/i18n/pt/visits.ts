@@ -3,7 +3,6 @@ import type { visits as english } from '../en/visits';
 export const visits: typeof english = {
   draftNotice: 'Conclua seu relatório de visita',
   fields: {
-    lead: 'Lead',
     visitedAt: 'Data da visita',
     address: 'Endereço',
     purpose: 'Objetivo',
@@ -20,22 +19,12 @@ export const visits: typeof english = {
     title: 'Relatório de visita',
     save: 'Salvar visita',
     saved: 'Visita salva.',
-    restored: 'Rascunho recuperado. Continue de onde parou.',
+    exitTitle: 'Esta visita ainda não foi salva',
     importing: 'Adicionando fotos e vídeos…',
     purposeRequired: 'Informe o objetivo da visita.',
-    leadMissing:
-      'Este lead foi excluído ou unido a outro. Seu relatório está guardado: escolha a qual lead ele pertence.',
-    leadRequired: 'Escolha um lead no início do relatório.',
     skippedMedia_zero: 'Todos os itens foram adicionados.',
     skippedMedia_one: '1 item não foi adicionado.',
     skippedMedia_other: '{{count}} itens não foram adicionados.',
-  },
-  exit: {
-    title: 'Esta visita ainda não foi salva',
-    keep: 'Guardar como rascunho',
-    keepHint: 'Conclua depois, em Hoje ou no lead',
-    discard: 'Descartar relatório',
-    discardHint: 'Apaga o texto, as fotos e os vídeos',
   },
   location: {
     title: 'Localização',
@@ -74,7 +63,6 @@ export const visits: typeof english = {
   detail: {
     title: 'Visita',
     noAddress: 'Sem endereço',
-    unknownAuthor: 'Ex-integrante',
     corrected: 'Texto corrigido em {{date}}, às {{time}}',
     local: 'Salva neste celular. Será enviada assim que houver conexão.',
     missingMedia_zero: 'Todos os arquivos chegaram.',
