@@ -9,15 +9,6 @@ import {
   type RootState,
 } from '../../../store';
 import { forceSync, sendOnlineWrite, syncRecords } from '../../../sync';
-import { getDayStartMs } from '../../tasks';
-
-/** Mirrors the server's rule: the earliest meeting still scheduled for today or later. */
-export function selectNextCommittee(state: RootState, now: Date): CommitteeRecord | undefined {
-  const todayStartMs = getDayStartMs(now);
-  return [...selectCommitteesById(state).values()]
-    .filter(({ status, scheduledAt }) => status === 'scheduled' && Date.parse(scheduledAt) >= todayStartMs)
-    .sort((first, second) => Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt))[0];
-}
 
 /** Resolves with the meeting of the new agenda item, or undefined if that meeting has not synced yet. */
 export function sendToCommittee(leadId: string): AppThunk<Promise<CommitteeRecord | undefined>> {

@@ -91,7 +91,7 @@ export const leads: typeof english = {
     commonLabel: 'Motivos comuns',
     common: {
       rate: 'Taxa alta',
-      competitor: 'Fechou com concorrente',
+      competitor: 'Concorrência',
       guarantees: 'Garantias insuficientes',
       withdrawal: 'Desistiu',
       noResponse: 'Sem retorno',

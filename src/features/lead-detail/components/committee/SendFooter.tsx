@@ -4,9 +4,9 @@ import type { LeadRecord } from '../../../../shared/api';
 import { formatRelativeDateTime, useNow } from '../../../../shared/lib';
 import { ActionFooter, Button } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store';
+import { selectNextMeeting } from '../../../committees';
 import { isClosedStage } from '../../../leads';
 import { useSendToCommittee } from '../../hooks/useSendToCommittee';
-import { selectNextCommittee } from '../../model/sendToCommittee';
 
 interface SendFooterProps {
   lead: LeadRecord;
@@ -17,7 +17,7 @@ export function SendFooter({ lead, onSent }: SendFooterProps): ReactNode {
   const { t } = useTranslation(['leadDetail', 'errors']);
   const now = useNow();
   const isOnline = useAppSelector((state) => state.syncStatus.isOnline);
-  const committee = useAppSelector((state) => selectNextCommittee(state, now));
+  const committee = useAppSelector((state) => selectNextMeeting(state, now));
   const { isSending, confirmAndSend } = useSendToCommittee(lead, onSent);
 
   function getHint(): string {
