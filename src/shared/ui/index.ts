@@ -38,6 +38,7 @@ export { useRefreshControl } from './layout/useRefreshControl';
 
 export { DetailParagraph, DetailRow } from './lists/DetailRow';
 export { GroupedList, type ListSection } from './lists/GroupedList';
+export { ListCell } from './lists/ListCell';
 export { ListGroup } from './lists/ListGroup';
 export { ListItem } from './lists/ListItem';
 export { useExitDelay } from './lists/useExitDelay';

@@ -10,6 +10,7 @@ import {
   Badge,
   Card,
   IconCircle,
+  ListCell,
   useExitDelay,
   useRefreshControl,
   useScreenLayout,
@@ -55,6 +56,7 @@ export const StageColumn = memo(function StageColumn({
         renderItem={({ item: lead }) => (
           <LeadCard lead={lead} isExiting={lead.id === exitingLeadId} onRequestMove={onRequestMove} />
         )}
+        CellRendererComponent={ListCell}
         ListEmptyComponent={<EmptyColumn stage={column.stage} />}
         refreshControl={refreshControl}
         onScroll={({ nativeEvent }) => onOffsetChange(column.stage, nativeEvent.contentOffset.y)}

@@ -6,6 +6,7 @@ import { useScreenLayout } from '../layout/Screen';
 import { SectionTitle } from '../layout/SectionTitle';
 import { useRefreshControl, type RefreshHandler } from '../layout/useRefreshControl';
 import { Divider } from '../primitives/Divider';
+import { ListCell } from './ListCell';
 
 export interface ListSection<Item> {
   key: string;
@@ -68,6 +69,7 @@ export function GroupedList<Item>({
         row.type === 'title' ? row.sectionKey : `${row.sectionKey}:${getItemKey(row.item)}`
       }
       getItemType={(row) => row.type}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
