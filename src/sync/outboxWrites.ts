@@ -1,4 +1,4 @@
-import { createLocalError } from '../shared/api';
+import { createLocalError, type Deletion } from '../shared/api';
 import {
   findEntriesToDiscard,
   findRelatedEntries,
@@ -7,6 +7,7 @@ import {
   isUpdateEntry,
   OPERATIONS,
   outboxActions,
+  selectTasksById,
   selectVisitsById,
   type AppThunk,
   type Change,
@@ -14,7 +15,7 @@ import {
   type RootState,
 } from '../store';
 import { appendUpdate, omitEntries, reassignEntries } from '../store/outbox/edits';
-import { expandDeletions } from '../store/records/delta';
+import { findChildren } from '../store/records/delta';
 import { syncRecords } from './synchronize';
 
 // Android can write a larger AsyncStorage row, but cannot read it back.
@@ -75,12 +76,18 @@ function appendEntry(state: RootState, entries: OutboxEntry[], entry: OutboxEntr
   if (operation.kind !== 'delete') {
     return [...entries, entry];
   }
+  const deletion = { collection: operation.collection, id: entry.recordId };
   // The deletion is sent even for a queued creation, which may have been stored with its response lost.
-  const removals = expandDeletions(state.records.collections, [
-    { collection: operation.collection, id: entry.recordId },
-  ]);
-  const removedIds = removals.map(({ id }) => id);
-  return [...omitEntries(entries, findRelatedEntries(entries, removedIds)), entry];
+  return [...omitEntries(entries, findObsoleteEntries(state, entries, deletion)), entry];
+}
+
+/** Returns the entries of the deleted record and of its children, except a task that moved to another lead. */
+function findObsoleteEntries(state: RootState, entries: OutboxEntry[], deletion: Deletion): OutboxEntry[] {
+  const childIds = findChildren(state.records.collections, [deletion]).map(({ id }) => id);
+  return findRelatedEntries(entries, [deletion.id, ...childIds]).filter(({ recordId }) => {
+    const task = selectTasksById(state).get(recordId);
+    return !task || task.id === deletion.id || task.leadId === deletion.id;
+  });
 }
 
 function commitEntries(
@@ -108,7 +115,7 @@ function commitEntries(
 
       const retainedNames = new Set(listStorageNames(nextEntries));
       const droppedNames = listStorageNames(previousEntries).filter((name) => !retainedNames.has(name));
-      // The save has succeeded. A file that cannot be deleted only takes space until sign-out.
+      // The save has succeeded. A file that cannot be deleted is removed at the next start.
       await Promise.allSettled(droppedNames.map((name) => services.fileStore.deleteFile(name)));
     });
 }

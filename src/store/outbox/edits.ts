@@ -3,6 +3,7 @@ import {
   INITIAL_DELIVERY_STATE,
   isCreateEntry,
   isInEffect,
+  isTaskMove,
   isUpdateEntry,
   mergePayload,
   type OutboxEntry,
@@ -27,8 +28,7 @@ export function appendUpdate(
     (entry) => entry.recordId === update.recordId && isInEffect(entry),
   );
 
-  // Behind a refused creation an edit would wait forever, so it corrects the creation instead.
-  if (firstEntry?.status === 'refused' && isCreateEntry(firstEntry)) {
+  if (firstEntry && isCreateEntry(firstEntry) && shouldMergeUpdate(entries, firstEntry, update)) {
     const updates = [...unsentEntries, update].filter(isUpdateEntry);
     const correctedEntry = {
       ...updates.reduce(applyUpdate, firstEntry),
@@ -49,6 +49,21 @@ export function appendUpdate(
   // Each entry holds the whole text. The first may already have reached the server, so it stays.
   const supersededEntries = update.op === 'updateMinutes' ? unsentEntries : [];
   return [...omitEntries(entries, supersededEntries), rebasedUpdate];
+}
+
+/**
+ * Returns true if `update` could wait indefinitely behind `creation`, which the server has not stored:
+ * `creation` was refused, or it depends on a queued lead that `update` unlinks.
+ */
+function shouldMergeUpdate(
+  entries: readonly OutboxEntry[],
+  creation: OutboxEntry,
+  update: UpdateEntry,
+): boolean {
+  const isParentQueued = entries.some(
+    (entry) => isCreateEntry(entry) && entry.recordId === getParentId(creation),
+  );
+  return creation.status === 'refused' || (isParentQueued && isTaskMove(update));
 }
 
 /** Attaches the queued children of one lead to another, and drops the entries of the first lead itself. */

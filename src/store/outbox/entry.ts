@@ -53,7 +53,7 @@ export type Operation = Change['op'];
  * - `refused`: the server refused it; it waits for the user.
  * - `conflict`: the server had a newer version; it waits for the user.
  */
-export type EntryStatus = 'pending' | 'failed' | 'refused' | 'conflict';
+type EntryStatus = 'pending' | 'failed' | 'refused' | 'conflict';
 
 /** This shape is stored on phones: changing it needs a migration in `persistence.ts`. */
 export type OutboxEntry = Change & {
@@ -109,6 +109,11 @@ export function isCreateEntry(entry: OutboxEntry): boolean {
 
 export function isUpdateEntry(entry: OutboxEntry): entry is UpdateEntry {
   return OPERATIONS[entry.op].kind === 'update';
+}
+
+/** Returns true if `entry` links a task to another lead, or to none. */
+export function isTaskMove(entry: OutboxEntry): boolean {
+  return entry.op === 'updateTask' && 'leadId' in entry.payload;
 }
 
 /** Whether screens show `entry` and later entries wait for it. A refused edit does neither: the server won. */

@@ -1,4 +1,4 @@
-import { getParentId, isCreateEntry, isInEffect, type OutboxEntry } from './entry';
+import { getParentId, isCreateEntry, isInEffect, isTaskMove, type OutboxEntry } from './entry';
 
 /** Returns the first entry of one queue that is due and depends on no unsent entry. */
 export function findSendableEntry<Entry extends OutboxEntry>(
@@ -9,12 +9,15 @@ export function findSendableEntry<Entry extends OutboxEntry>(
   const uncreatedIds = new Set<string | null>(entries.filter(isCreateEntry).map((entry) => entry.recordId));
   const blockedRecordIds = new Set<string>();
   let isNumberReleasePending = false;
+  let isTaskMovePending = false;
 
   for (const entry of entries) {
-    const isBlocked =
+    const isBlocked: boolean =
       blockedRecordIds.has(entry.recordId) ||
       uncreatedIds.has(getParentId(entry)) ||
-      (isNumberReleasePending && setsDocumentNumber(entry));
+      (isNumberReleasePending && setsDocumentNumber(entry)) ||
+      // The server deletes a lead with the tasks that are still linked to it.
+      (isTaskMovePending && entry.op === 'deleteLead');
     const isDue = entry.status === 'pending' && entry.nextAttemptAtMs <= nowMs;
     if (isDue && !isBlocked && isInQueue(entry)) {
       return entry;
@@ -22,6 +25,7 @@ export function findSendableEntry<Entry extends OutboxEntry>(
     if (isInEffect(entry)) {
       blockedRecordIds.add(entry.recordId);
       isNumberReleasePending ||= entry.status === 'pending' && releasesDocumentNumber(entry);
+      isTaskMovePending ||= isTaskMove(entry) && !isBlocked;
     }
   }
   return undefined;
@@ -33,8 +37,10 @@ export function findRelatedEntries(entries: readonly OutboxEntry[], recordIds: s
   const relatedEntries: OutboxEntry[] = [];
   for (const entry of entries) {
     if (relatedIds.has(entry.recordId) || relatedIds.has(getParentId(entry))) {
-      relatedIds.add(entry.recordId);
       relatedEntries.push(entry);
+      if (isCreateEntry(entry)) {
+        relatedIds.add(entry.recordId);
+      }
     }
   }
   return relatedEntries;

@@ -28,9 +28,14 @@ export function buildPageDelta(state: RecordsState, page: SyncPage, receivedAt: 
   const upserts = COLLECTION_NAMES.flatMap((collection) =>
     page[collection].map((record) => ({ collection, record })),
   );
+  // A task in the page has moved to another lead, although `state` still holds it under the deleted one.
+  const upsertedIds = new Set(upserts.map(({ record }) => record.id));
+  const deletedChildren = findChildren(state.collections, page.deletions).filter(
+    ({ id }) => !upsertedIds.has(id),
+  );
   return {
     upserts: upserts.filter((upsert) => isNewer(state.collections, upsert)),
-    removals: expandDeletions(state.collections, page.deletions),
+    removals: [...page.deletions, ...deletedChildren],
     checkpoint: {
       cursor: page.cursor,
       changeSequence: page.changeSequence,
@@ -49,24 +54,23 @@ export function buildResponseDelta(state: RecordsState, upsert: Upsert): Records
 export function buildDeletionDelta(state: RecordsState, deletion: Deletion): RecordsDelta {
   return {
     upserts: [],
-    removals: expandDeletions(state.collections, [deletion]),
+    removals: [deletion, ...findChildren(state.collections, [deletion])],
     checkpoint: state.checkpoint,
   };
 }
 
-/** Adds the children of each deleted lead or visit, which have no tombstones of their own. */
-export function expandDeletions(collections: Collections, deletions: Deletion[]): Removal[] {
+/** Returns the children of each deleted lead or visit, which have no tombstones of their own. */
+export function findChildren(collections: Collections, deletions: Deletion[]): Removal[] {
   const parents = deletions.filter(({ collection }) => collection === 'leads' || collection === 'visits');
   if (parents.length === 0) {
-    return deletions;
+    return [];
   }
   const parentIds = new Set<string | null>(parents.map(({ id }) => id));
-  const children = COLLECTION_NAMES.flatMap((collection) =>
+  return COLLECTION_NAMES.flatMap((collection) =>
     [...collections[collection].values()]
       .filter((record) => hasParentIn(record, parentIds))
       .map(({ id }) => ({ collection, id })),
   );
-  return [...deletions, ...children];
 }
 
 export function hasParentIn(record: ServerRecord, parentIds: ReadonlySet<string | null>): boolean {
