@@ -6,12 +6,15 @@ import {
   selectCanSendRequests,
   type AppThunk,
   type OutboxEntry,
+  type RootState,
   type ServerRecord,
 } from '../store';
 import { storeDeletion, storeRecord } from './recordWrites';
 
 interface OutboxQueue<Entry extends OutboxEntry> {
   isInQueue(entry: OutboxEntry): entry is Entry;
+  /** No request starts after this duration. */
+  timeLimitMs?: number;
   /** Resolves with the response body. */
   sendEntry(entry: Entry): AppThunk<Promise<unknown>>;
   onAcknowledged(entry: Entry): Promise<void> | void;
@@ -20,8 +23,9 @@ interface OutboxQueue<Entry extends OutboxEntry> {
 /** Sends the queue's entries in order until none is sendable. */
 export function drainQueue<Entry extends OutboxEntry>(queue: OutboxQueue<Entry>): AppThunk {
   return async (dispatch, getState) => {
-    while (selectCanSendRequests(getState()) && !getState().outbox.isSaving) {
-      const entry = findSendableEntry(getState().outbox.entries, queue.isInQueue, Date.now());
+    const deadlineMs = Date.now() + (queue.timeLimitMs ?? Infinity);
+    while (Date.now() < deadlineMs) {
+      const entry = findNextEntry(getState(), queue.isInQueue);
       if (!entry) {
         return;
       }
@@ -34,6 +38,14 @@ export function drainQueue<Entry extends OutboxEntry>(queue: OutboxQueue<Entry>)
       }
     }
   };
+}
+
+export function findNextEntry<Entry extends OutboxEntry>(
+  state: RootState,
+  isInQueue: OutboxQueue<Entry>['isInQueue'],
+): Entry | undefined {
+  const canSend = selectCanSendRequests(state) && !state.outbox.isSaving;
+  return canSend ? findSendableEntry(state.outbox.entries, isInQueue, Date.now()) : undefined;
 }
 
 /** Stores the outcome before removing the entry, so that a restart in between loses neither. */

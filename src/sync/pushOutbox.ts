@@ -4,11 +4,15 @@ import { drainQueue } from './drainQueue';
 import { sendRequest } from './requests';
 import { uploadFiles } from './uploadFiles';
 
+// Bounds the delay of a pull: on a weak signal, each queued entry can take a full request timeout.
+const PUSH_TIME_LIMIT_MS = 10_000;
+
 export function pushOutbox(): AppThunk {
   return (dispatch) =>
     dispatch(
       drainQueue({
         isInQueue: isRecordEntry,
+        timeLimitMs: PUSH_TIME_LIMIT_MS,
         sendEntry: (entry) => sendRequest({ ...buildEntryRequest(entry), idempotencyKey: entry.id }),
         // Files wait for their lead or visit, which may be the record just stored.
         onAcknowledged: () => void dispatch(uploadFiles()),

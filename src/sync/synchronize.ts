@@ -1,5 +1,6 @@
 import type { HttpRequest } from '../shared/api';
-import { outboxActions, type AppThunk, type CollectionName, type RecordOf } from '../store';
+import { isRecordEntry, outboxActions, type AppThunk, type CollectionName, type RecordOf } from '../store';
+import { findNextEntry } from './drainQueue';
 import { pullChanges } from './pullChanges';
 import { pushOutbox } from './pushOutbox';
 import { storeRecord } from './recordWrites';
@@ -17,6 +18,9 @@ export function syncRecords(): AppThunk {
       // On a weak signal the phone stays online throughout, so this is the only sign of a reconnection.
       if (previousPullError && !getState().syncStatus.pullError) {
         void dispatch(forceSync());
+      } else if (findNextEntry(getState(), isRecordEntry)) {
+        // The push reached its time limit.
+        void dispatch(syncRecords());
       }
     });
   };

@@ -1,4 +1,4 @@
-import { buildRequestHeaders, createLocalError, createResponseError } from '../shared/api';
+import { buildRequestHeaders, createLocalError, parseResponse } from '../shared/api';
 import type { UploadRequest } from '../shared/device';
 import {
   isFileEntry,
@@ -50,13 +50,7 @@ function uploadEntry(entry: FileEntry): AppThunk<Promise<unknown>> {
             mimeType: entry.file.mimeType,
           }),
         );
-        if (response.status >= 400) {
-          throw createResponseError(
-            response.status,
-            response.body.startsWith('{') ? JSON.parse(response.body) : null,
-          );
-        }
-        return JSON.parse(response.body);
+        return parseResponse(response.status, response.body);
       }),
     );
 }

@@ -16,6 +16,7 @@ interface FakeRequest {
 
 interface FakeResponse {
   status: number;
+  /** A string is sent unchanged, and any other value as JSON. */
   body: unknown;
 }
 
@@ -68,11 +69,8 @@ export class FakeServer {
       throw new AxiosError(`No handler is set for ${request.route}`, AxiosError.ERR_NETWORK);
     }
     const { status, body } = await handler(request);
-    const response = { status, data: body, statusText: '', headers: {}, config };
-    if (status >= 400) {
-      throw new AxiosError(`${request.route} returned ${status}`, undefined, config, null, response);
-    }
-    return response;
+    const data = typeof body === 'string' ? body : JSON.stringify(body);
+    return { status, data, statusText: '', headers: {}, config };
   }
 
   private buildSyncPage() {

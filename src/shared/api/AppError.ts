@@ -28,15 +28,6 @@ export function createLocalError(code: KnownErrorCode, cause?: unknown): AppErro
   return new AppError({ code, message: errors[code] }, null, cause);
 }
 
-export function createResponseError(status: number, responseData: unknown): AppError {
-  // A proxy in front of the server answers with its own pages.
-  const fallbackCode = status === 413 ? 'payload_too_large' : 'server_error';
-  const body = isErrorBody(responseData)
-    ? responseData
-    : { code: fallbackCode, message: errors[fallbackCode] };
-  return new AppError(body, status);
-}
-
 export function convertToAppError(error: unknown): AppError {
   return error instanceof AppError ? error : createLocalError('unexpected_error', error);
 }
@@ -52,8 +43,4 @@ export function describeError(error: unknown): string {
 
 function isKnownErrorCode(code: string): code is KnownErrorCode {
   return code in errors;
-}
-
-function isErrorBody(data: unknown): data is ErrorBody {
-  return typeof data === 'object' && data !== null && 'code' in data && 'message' in data;
 }

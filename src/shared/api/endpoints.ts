@@ -1,8 +1,8 @@
 import type { paths } from './schema';
 
-export type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type HttpMethod = 'get' | 'post' | 'put' | 'patch' | 'delete';
 
-export type PathWith<Method extends HttpMethod> = {
+type PathWith<Method extends HttpMethod> = {
   [Path in keyof paths]: paths[Path][Method] extends object ? Path : never;
 }[keyof paths];
 

@@ -1,6 +1,7 @@
-import axios, { isAxiosError } from 'axios';
-import { createLocalError, createResponseError } from './AppError';
+import axios from 'axios';
+import { AppError, createLocalError } from './AppError';
 import type { HttpRequest } from './endpoints';
+import type { ErrorBody } from './schema';
 
 const DEFAULT_TIMEOUT_MS = 20_000;
 
@@ -28,8 +29,8 @@ export async function sendHttpRequest<Response>(
   token: string | null,
   request: HttpRequest<Response>,
 ): Promise<Response> {
-  try {
-    const response = await axios.request<Response>({
+  const { status, data } = await axios
+    .request<string>({
       baseURL: serverUrl,
       method: request.method,
       url: request.url,
@@ -37,13 +38,39 @@ export async function sendHttpRequest<Response>(
       data: request.body,
       headers: buildRequestHeaders(token, request.idempotencyKey),
       timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      responseType: 'text',
+      validateStatus: null,
+    })
+    .catch((error: unknown) => {
+      throw createLocalError('server_unreachable', error);
     });
-    return response.data;
-  } catch (error) {
-    // A connection that breaks in the middle of a body is reported with the status of its headers.
-    if (isAxiosError(error) && error.response && error.response.status >= 400) {
-      throw createResponseError(error.response.status, error.response.data);
-    }
-    throw createLocalError('server_unreachable', error);
+  return parseResponse(status, data) as Response;
+}
+
+/** Returns the JSON value of a successful response, and throws an `AppError` for any other. */
+export function parseResponse(status: number, body: string): unknown {
+  const data = parseJsonObject(body);
+  if (status === 204 || (data && status < 300)) {
+    return data;
   }
+  if (data && isErrorBody(data)) {
+    throw new AppError(data, status);
+  }
+  // A proxy produced this response, so only its size limit counts as a refusal.
+  throw status === 413
+    ? new AppError(createLocalError('payload_too_large').body, status)
+    : createLocalError('server_unreachable', new Error(`Received status ${status} without an API body`));
+}
+
+function parseJsonObject(text: string): object | null {
+  try {
+    const value: unknown = JSON.parse(text);
+    return typeof value === 'object' ? value : null;
+  } catch {
+    return null;
+  }
+}
+
+function isErrorBody(data: object): data is ErrorBody {
+  return 'code' in data && 'message' in data;
 }

@@ -1,9 +1,11 @@
-import { buildTaskCreation } from '../../../tests/support/changes';
-import { pullSettled } from '../../store';
+import { buildDeletion, buildTaskCreation } from '../../../tests/support/changes';
+import { buildLead } from '../../../tests/support/records';
+import { pullSettled, selectLeadsById } from '../../store';
 import { syncRecords } from '../synchronize';
 import { advanceTime, startEngine } from './support';
 
 const ALL_BACKOFFS_MS = 635_000;
+const REQUEST_TIMEOUT_MS = 20_000;
 
 async function queueFailingTask(status = 503) {
   const engine = await startEngine();
@@ -67,6 +69,15 @@ test('no attempt is counted while the phone is offline', async () => {
   expect(getEntries()).toMatchObject([{ status: 'pending', attempts: 0 }]);
 });
 
+test('setting the clock back does not extend the backoff', async () => {
+  const { countAttempts } = await queueFailingTask();
+
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await advanceTime(5_000);
+
+  expect(countAttempts()).toBe(2);
+});
+
 test('foregrounding skips the backoff', async () => {
   const { services, countAttempts } = await queueFailingTask();
 
@@ -96,3 +107,44 @@ test('a server that becomes reachable again requeues a failed entry', async () =
 
   expect(countAttempts()).toBe(6);
 });
+
+describe('with 50 queued entries whose requests time out', () => {
+  async function queueTimingOutTasks() {
+    const engine = await startEngine();
+    engine.server.setHandler(
+      'POST /tasks',
+      () => new Promise((_resolve, reject) => setTimeout(reject, REQUEST_TIMEOUT_MS, new Error('ETIMEDOUT'))),
+    );
+    await engine.queueChanges(...Array.from({ length: 50 }, () => buildTaskCreation()));
+    return engine;
+  }
+
+  test('a pull runs after the first timeout', async () => {
+    const { store, server } = await queueTimingOutTasks();
+    server.publishChanges({ leads: [buildLead()] });
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(selectLeadsById(store.getState()).size).toBe(1);
+  });
+
+  test('the push resumes after that pull', async () => {
+    const { server } = await queueTimingOutTasks();
+
+    await advanceTime(REQUEST_TIMEOUT_MS);
+
+    expect(server.listRequestBodies('POST /tasks')).toHaveLength(2);
+  });
+});
+
+test.each([200, 302, 401, 403, 404, 502])(
+  "a proxy's HTML page with status %i counts as a failed attempt",
+  async (status) => {
+    const { server, queueChanges, getEntries } = await startEngine();
+    server.setHandler('DELETE /tasks/task-id', () => ({ status, body: '<html>Under maintenance</html>' }));
+
+    await queueChanges(buildDeletion('deleteTask', 'task-id'));
+
+    expect(getEntries()).toMatchObject([{ status: 'pending', lastError: { code: 'server_unreachable' } }]);
+  },
+);

@@ -1,6 +1,6 @@
 import axios, { AxiosError, getAdapter, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
-export const FAULTS = ['droppedRequest', 'lostResponse', 'serverError', 'unauthorized'] as const;
+export const FAULTS = ['droppedRequest', 'lostResponse', 'serverError', 'unauthorized', 'proxyPage'] as const;
 
 export type Fault = (typeof FAULTS)[number] | 'none';
 
@@ -32,9 +32,11 @@ export class FaultInjector {
         await Promise.allSettled([this.sendRequest(config)]);
         throw new AxiosError('Simulated lost response');
       case 'serverError':
-        throw createHttpError(config, 503, 'server_error');
+        return buildResponse(config, 503, '{"code":"server_error","message":""}');
       case 'unauthorized':
-        throw createHttpError(config, 401, 'authentication_required');
+        return buildResponse(config, 401, '{"code":"authentication_required","message":""}');
+      case 'proxyPage':
+        return buildResponse(config, 200, '<html>Under maintenance</html>');
     }
   }
 
@@ -44,7 +46,6 @@ export class FaultInjector {
   }
 }
 
-function createHttpError(config: InternalAxiosRequestConfig, status: number, code: string): AxiosError {
-  const response = { status, data: { code, message: '' }, statusText: '', headers: {}, config };
-  return new AxiosError(`Simulated status ${status}`, undefined, config, null, response);
+function buildResponse(config: InternalAxiosRequestConfig, status: number, data: string): AxiosResponse {
+  return { status, data, statusText: '', headers: {}, config };
 }
