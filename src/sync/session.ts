@@ -13,7 +13,7 @@ import {
 export function startSession(token: string, profile: SessionProfile): AppThunk {
   return async (dispatch, getState, { services, flushSlice }) => {
     // Repeated here in case the app was killed while the previous session was ending.
-    await dispatch(clearCachedData());
+    await dispatch(clearSessionData());
     if (getState().outbox.userId !== profile.user.id) {
       await dispatch(resetUnsentWork(profile.user.id));
     }
@@ -26,9 +26,9 @@ export function startSession(token: string, profile: SessionProfile): AppThunk {
 
 /** Clears what the server can send again, and keeps the outbox and the drafts. */
 export function endSession(reason: SessionEndReason): AppThunk {
-  return async (dispatch, _getState, { services }) => {
+  return async (dispatch) => {
     dispatch(sessionEnded(reason));
-    await Promise.all([services.tokenStore.deleteToken(), dispatch(clearCachedData())]);
+    await dispatch(clearSessionData());
   };
 }
 
@@ -47,9 +47,10 @@ export function signOut(): AppThunk {
   };
 }
 
-function clearCachedData(): AppThunk {
+function clearSessionData(): AppThunk {
   return async (_dispatch, _getState, { services, queues }) => {
     await Promise.all([
+      services.tokenStore.deleteToken(),
       queues.recordWrites.runTask(() => services.recordStore.clearRows()),
       services.fileStore.clearCaches(),
       services.reminderScheduler.clearReminders(),
