@@ -10,13 +10,24 @@ interface StoreLoader {
   retryLoading(): void;
 }
 
+// Android remounts the root component when it recreates the activity, while uploads keep running.
+// A second store on the same storage would overwrite the outbox of the first.
+const storesByServices = new WeakMap<DeviceServices, Promise<AppStore>>();
+
+function loadStoreOnce(services: DeviceServices, serverUrl: string): Promise<AppStore> {
+  const pendingStore = storesByServices.get(services) ?? loadStore(services, serverUrl);
+  storesByServices.set(services, pendingStore);
+  pendingStore.catch(() => storesByServices.delete(services));
+  return pendingStore;
+}
+
 export function useStoreLoader(services: DeviceServices, serverUrl: string): StoreLoader {
   const [result, setResult] = useState<LoadResult | null>(null);
   const isLoading = result === null;
 
   useEffect(() => {
     if (isLoading) {
-      loadStore(services, serverUrl).then(
+      loadStoreOnce(services, serverUrl).then(
         (store) => setResult({ store }),
         (error: unknown) => setResult({ error }),
       );

@@ -22,6 +22,17 @@ test('starts on retry after a failed storage read', async () => {
   expect(await screen.findByRole('button', { name: 'Sign in with your organization' })).toBeOnTheScreen();
 });
 
+test('a remount in the same process does not load a second store', async () => {
+  const services = createFakeDeviceServices();
+  const readRows = jest.spyOn(services.recordStore, 'readRows');
+  await renderAsync(<App services={services} serverUrl={FAKE_SERVER_URL} />);
+  await screen.unmountAsync();
+
+  await renderAsync(<App services={services} serverUrl={FAKE_SERVER_URL} />);
+
+  expect(readRows).toHaveBeenCalledTimes(1);
+});
+
 test('keeps the splash screen during a slow storage read', async () => {
   const services = createFakeDeviceServices();
   services.keyValueStore.pauseReads();

@@ -15,7 +15,8 @@ export { server };
 
 /** Starts the app as the user would, on a device that may hold the data of an earlier run. */
 export async function launchApp(services: FakeDeviceServices): Promise<void> {
-  await renderAsync(<App services={services} serverUrl={server.url} />);
+  // `App` keeps one store for each `services` object, so a copy simulates a new process.
+  await renderAsync(<App services={{ ...services }} serverUrl={server.url} />);
 }
 
 export async function pressControl(

@@ -94,7 +94,7 @@ test('a redirect that cold-starts the app completes the sign-in', async () => {
   await screen.unmountAsync();
   services.signInBrowser.initialRedirectUrl = buildRedirectUrl(services.signInBrowser.authorizationUrls[0]);
 
-  await renderSignInScreen(services);
+  await renderSignInScreen({ ...services });
 
   expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
 });

@@ -12,7 +12,7 @@ interface PendingRequest {
   codeVerifier: string;
 }
 
-export interface AuthorizationGrant {
+interface AuthorizationGrant {
   code: string;
   codeVerifier: string;
 }
