@@ -10,14 +10,8 @@ export const networkMonitor: NetworkMonitor = {
   isOnline: async () => isConnected(await getNetworkStateAsync()),
 
   addListener(listener) {
-    let wasOnline: boolean | null = null;
-    const subscription = addNetworkStateListener((state) => {
-      // Android also emits for each change of signal strength or bandwidth.
-      if (isConnected(state) !== wasOnline) {
-        wasOnline = isConnected(state);
-        listener(wasOnline);
-      }
-    });
+    // Repeated values are reported too, since the caller may have read the opposite one from `isOnline`.
+    const subscription = addNetworkStateListener((state) => listener(isConnected(state)));
     return () => subscription.remove();
   },
 };

@@ -18,14 +18,14 @@ test.each([
   expect(await networkMonitor.isOnline()).toBe(expectedIsOnline);
 });
 
-test('reports only changes of connectivity', () => {
+test('reports each event, repeated values included', () => {
   const listener = jest.fn();
   networkMonitor.addListener(listener);
   const emitState = jest.mocked(addNetworkStateListener).mock.lastCall?.[0];
 
   [true, true, false, true].forEach((isConnected) => emitState?.({ isConnected }));
 
-  expect(listener.mock.calls).toEqual([[true], [false], [true]]);
+  expect(listener.mock.calls).toEqual([[true], [true], [false], [true]]);
 });
 
 test('removes its subscription on unsubscribe', () => {
