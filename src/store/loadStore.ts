@@ -3,7 +3,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 import { createLocalError, parseServerUrl } from '../shared/api';
 import { CoalescingQueue } from '../shared/async/CoalescingQueue';
 import { SerialQueue } from '../shared/async/SerialQueue';
-import type { DeviceServices, RecordStore } from '../shared/device';
+import type { DeviceServices, FileStore, RecordStore } from '../shared/device';
 import { draftsSlice } from './draftsSlice';
 import { outboxSlice } from './outbox/outboxSlice';
 import { Persistence, type PersistedKey } from './persistence';
@@ -12,7 +12,7 @@ import { EMPTY_RECORDS, recordsChanged, reduceRecords, type RecordsState } from 
 import { parseRows } from './records/rows';
 import { sessionSlice, sessionStarted } from './sessionSlice';
 import { connectivityChanged, syncStatusSlice } from './syncStatusSlice';
-import type { AppStore, ThunkDependencies } from './types';
+import type { AppStore, RootState, ThunkDependencies } from './types';
 
 /** Restores the store from the phone without using the network. A failed read rejects and erases nothing. */
 export async function loadStore(services: DeviceServices, serverUrl: string): Promise<AppStore> {
@@ -25,6 +25,8 @@ export async function loadStore(services: DeviceServices, serverUrl: string): Pr
     ]);
     const store = await createPersistedStore(services, httpsServerUrl);
     store.dispatch(connectivityChanged(isOnline));
+    // A failed cleanup must not block the start, and the next start repeats it.
+    await deleteUnreferencedFiles(services.fileStore, store.getState()).catch(() => undefined);
 
     const { session, outbox } = store.getState();
     if (token && session.profile && session.profile.user.id === outbox.userId) {
@@ -45,6 +47,15 @@ async function loadRecords(recordStore: RecordStore): Promise<RecordsState> {
     await recordStore.clearRows();
     return EMPTY_RECORDS;
   }
+}
+
+/** Safe only before the first render, because an open form holds files that `state` does not reference. */
+async function deleteUnreferencedFiles(fileStore: FileStore, state: RootState): Promise<void> {
+  // Each feature defines its own draft shape, so the search covers the serialized values.
+  const unsentWorkJson = JSON.stringify([state.outbox.entries, state.drafts.values]);
+  const storageNames = await fileStore.listFiles();
+  const unreferencedNames = storageNames.filter((storageName) => !unsentWorkJson.includes(storageName));
+  await Promise.all(unreferencedNames.map((storageName) => fileStore.deleteFile(storageName)));
 }
 
 async function createPersistedStore(services: DeviceServices, serverUrl: string): Promise<AppStore> {

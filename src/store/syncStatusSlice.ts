@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { ErrorBody } from '../shared/api';
 import { sessionEnded } from './sessionSlice';
 
-export interface UploadProgress {
+interface UploadProgress {
   entryId: string;
   sentBytes: number;
   totalBytes: number;

@@ -41,6 +41,11 @@ export const fileStore: FileStore = {
 
   getUri: (storageName) => STORED_URI_PREFIX + storageName,
 
+  async listFiles() {
+    const { result } = await runTransaction('files', 'readonly', (store) => store.getAllKeys());
+    return result.map(String);
+  },
+
   async deleteFile(storageName) {
     await runTransaction('files', 'readwrite', (store) => store.delete(storageName));
   },

@@ -1,5 +1,5 @@
 import { connectivityChanged, draftChanged, flushDrafts, loadStore, OPERATIONS, selectDraft } from '..';
-import { buildLeadCreation, buildTaskCreation } from '../../../tests/support/changes';
+import { buildLeadCreation, buildTaskCreation, buildVisitChanges } from '../../../tests/support/changes';
 import { createSignedInStore } from '../../../tests/support/createSignedInStore';
 import { createFakeDeviceServices } from '../../../tests/support/device';
 import { FAKE_SERVER_URL } from '../../../tests/support/FakeServer';
@@ -100,6 +100,21 @@ test('a corrupt record cache is reset without touching the outbox', async () => 
     records: { checkpoint: { cursor: '' } },
     outbox: { entries: [{ op: 'createTask' }] },
   });
+});
+
+test('a restart deletes only the files that no entry or draft references', async () => {
+  const { store, services } = await createOfflineStoreWithTask();
+  const { fileStore } = services;
+  await store.dispatch(saveChanges(buildVisitChanges('lead-id', fileStore, 1)));
+  fileStore.writeBytes(fileStore.getUri('draft.jpg'), new Uint8Array(1));
+  store.dispatch(draftChanged({ key: 'visit', value: { files: [{ storageName: 'draft.jpg' }] } }));
+  await store.dispatch(flushDrafts());
+  const expectedNames = fileStore.listStorageNames();
+  fileStore.writeBytes(fileStore.getUri('unreferenced.jpg'), new Uint8Array(1));
+
+  await loadStore(services, FAKE_SERVER_URL);
+
+  expect(fileStore.listStorageNames()).toEqual(expectedNames);
 });
 
 // The fixture is what phones hold. Never edit it: add a migration and a fixture for the new version.

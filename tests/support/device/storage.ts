@@ -143,6 +143,10 @@ export class FakeFileStore implements FileStore {
     return DURABLE_URI_PREFIX + storageName;
   }
 
+  async listFiles(): Promise<string[]> {
+    return this.listStorageNames();
+  }
+
   async deleteFile(storageName: string): Promise<void> {
     this.bytesByUri.delete(this.getUri(storageName));
   }

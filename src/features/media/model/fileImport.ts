@@ -80,7 +80,7 @@ export function deleteUnqueuedFile(storageName: string): AppThunk {
   return async (_dispatch, getState, { services }) => {
     const fileEntries = selectEntries(getState()).filter(isFileEntry);
     if (!fileEntries.some(({ file }) => file.storageName === storageName)) {
-      // A file that cannot be deleted only takes space until sign-out.
+      // A file that cannot be deleted is removed at the next start.
       await services.fileStore.deleteFile(storageName).catch(() => undefined);
     }
   };

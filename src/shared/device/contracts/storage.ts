@@ -44,6 +44,8 @@ export interface FileStore {
   /** Returns null when no file exists at `uri`. */
   getSizeBytes(uri: string): Promise<number | null>;
   getUri(storageName: string): string;
+  /** Returns the storage name of every captured file and recording. */
+  listFiles(): Promise<string[]>;
   /** Resolves when the file is already absent. */
   deleteFile(storageName: string): Promise<void>;
   /** Deletes captured files and recordings, including those not yet uploaded. */

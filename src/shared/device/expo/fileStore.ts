@@ -41,6 +41,13 @@ export const fileStore: FileStore = {
 
   getUri: (storageName) => getStoredFile(storageName).uri,
 
+  async listFiles() {
+    return [CAPTURE_DIRECTORY_NAME, RECORDING_DIRECTORY_NAME]
+      .map((name) => new Directory(Paths.document, name))
+      .flatMap((directory) => (directory.exists ? directory.list() : []))
+      .map((file) => file.name);
+  },
+
   async deleteFile(storageName) {
     deleteIfExists(getStoredFile(storageName));
   },

@@ -37,6 +37,12 @@ test('resolves a recording name to the directory that expo-audio writes to', () 
   expect(fileStore.getUri('recording-1.m4a')).toBe(RECORDING_URI);
 });
 
+test('lists captures and recordings, but no temporary file', async () => {
+  sizesByUri.set(fileStore.getUri('photo.jpg'), 1).set(RECORDING_URI, 1);
+
+  expect(await fileStore.listFiles()).toEqual(['photo.jpg', 'recording-1.m4a']);
+});
+
 test('deletes a stored file', async () => {
   await fileStore.importFile(TEMPORARY_URI, 'photo.jpg');
 

@@ -28,7 +28,7 @@ class Entry {
     this.listFileUris().forEach((uri) => sizesByUri.delete(uri));
   }
 
-  private listFileUris(): string[] {
+  protected listFileUris(): string[] {
     return [...sizesByUri.keys()].filter((uri) => uri === this.uri || uri.startsWith(`${this.uri}/`));
   }
 }
@@ -37,10 +37,18 @@ export class Directory extends Entry {
   create(): void {
     directoryUris.add(this.uri);
   }
+
+  list(): File[] {
+    return this.listFileUris().map((uri) => new File(uri));
+  }
 }
 
 export class File extends Entry {
   static downloadFileAsync = jest.fn();
+
+  get name(): string {
+    return this.uri.slice(this.uri.lastIndexOf('/') + 1);
+  }
 
   get size(): number {
     return sizesByUri.get(this.uri) ?? 0;
