@@ -13,13 +13,7 @@ export { Chip, type Choice } from './forms/Chip';
 export { ChipGroup } from './forms/ChipGroup';
 export { ChipTabs } from './forms/ChipTabs';
 export { DateTimeField } from './forms/DateTimeField';
-export {
-  FormAmountField,
-  FormChipGroup,
-  FormDateTimeField,
-  FormSwitchRow,
-  FormTextField,
-} from './forms/formBindings';
+export { FormAmountField, FormChipGroup, FormSwitchRow, FormTextField } from './forms/formBindings';
 export { PickerField } from './forms/PickerField';
 export { SegmentedControl } from './forms/SegmentedControl';
 export { TextField } from './forms/TextField';

@@ -8,17 +8,13 @@ import type {
 } from '../../../src/shared/device';
 import type { FakeFileStore } from './storage';
 
-type PickMediaOptions = Parameters<MediaPicker['pickMedia']>[0];
-
 /** By default the user cancels each picker. */
 export class FakeMediaPicker implements MediaPicker {
   selectedMedia: CapturedMedia[] = [];
   pendingMedia: CapturedMedia[] = [];
   selectedDocument: PickedDocument | null = null;
-  readonly pickMediaRequests: PickMediaOptions[] = [];
 
-  async pickMedia(options: PickMediaOptions): Promise<CapturedMedia[]> {
-    this.pickMediaRequests.push(options);
+  async pickMedia(): Promise<CapturedMedia[]> {
     return this.selectedMedia;
   }
 

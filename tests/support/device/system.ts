@@ -99,8 +99,6 @@ export class FakeLocationService implements LocationService {
 
 export class FakeReminderScheduler implements ReminderScheduler {
   permission: PermissionStatus = 'granted';
-  /** The user's choice when `permission` is `undetermined`. */
-  promptResult: PermissionStatus = 'granted';
   scheduledReminders: Reminder[] = [];
   private readonly listeners = new ListenerSet<string>();
 
@@ -114,7 +112,7 @@ export class FakeReminderScheduler implements ReminderScheduler {
 
   async requestPermission(): Promise<PermissionStatus> {
     if (this.permission === 'undetermined') {
-      this.permission = this.promptResult;
+      this.permission = 'granted';
     }
     return this.permission;
   }

@@ -5,6 +5,7 @@ import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-n
 import { useThemedStyles, type Theme } from '../../theme';
 import { ListGroup } from '../lists/ListGroup';
 
+const ROW_COUNT = 4;
 const PULSE_ANIMATION: CSSAnimationProperties = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: 800,
@@ -13,14 +14,14 @@ const PULSE_ANIMATION: CSSAnimationProperties = {
 };
 
 /** A card of row-shaped placeholders for a first load. */
-export function Skeleton({ rowCount = 4 }: { rowCount?: number }): ReactNode {
+export function Skeleton(): ReactNode {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const isMotionReduced = useReducedMotion();
   return (
     <View accessible role="progressbar" aria-label={t('loading')} aria-busy>
       <ListGroup>
-        {Array.from({ length: rowCount }, (_, index) => (
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
           <Animated.View key={index} style={[styles.row, !isMotionReduced && PULSE_ANIMATION]}>
             <View style={[styles.shape, styles.circle]} />
             <View style={styles.lines}>

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { AmountField, type AmountFieldProps } from './AmountField';
 import { ChipGroup, type ChipGroupProps } from './ChipGroup';
-import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
 import { TextField, type TextFieldProps } from './TextField';
 import { SwitchRow, type ToggleRowProps } from './ToggleRows';
 
@@ -74,22 +73,6 @@ export function FormChipGroup<Values extends FieldValues, Output>({
     <ChipGroup
       {...fieldProps}
       value={field.value}
-      error={fieldState.error?.message}
-      onChange={field.onChange}
-    />
-  );
-}
-
-export function FormDateTimeField<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...fieldProps
-}: BoundProps<DateTimeFieldProps, Values, Output>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <DateTimeField
-      {...fieldProps}
-      value={field.value ?? null}
       error={fieldState.error?.message}
       onChange={field.onChange}
     />

@@ -1,15 +1,12 @@
 import { Children, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
 import { useThemedStyles, type Theme } from '../../theme';
-import type { LabeledAction } from '../primitives/Button';
 import { ListItemContent, type ListItemContentProps } from './ListItemContent';
 
 interface ListItemProps
   extends ListItemContentProps, Pick<AccessibilityProps, 'role' | 'aria-label' | 'aria-checked'> {
   hasChevron?: boolean;
   onPress?(): void;
-  /** Also offered to screen readers as an action named `label`. Requires `onPress`. */
-  longPressAction?: LabeledAction;
   /** Disables the row, and shows a lock and this text instead of `subtitle`. */
   disabledReason?: string;
   /** Controls sit beside the row's press target, because a button must not contain another. */
@@ -22,7 +19,6 @@ interface ListItemProps
 export function ListItem({
   hasChevron,
   onPress,
-  longPressAction,
   disabledReason,
   leadingControl,
   trailingControl,
@@ -58,11 +54,8 @@ export function ListItem({
             role={role}
             aria-label={accessibleName}
             aria-checked={isChecked}
-            accessibilityActions={longPressAction && [{ name: 'longpress', label: longPressAction.label }]}
-            onAccessibilityAction={longPressAction?.onPress}
             disabled={!!disabledReason}
             onPress={() => onPress()}
-            onLongPress={longPressAction?.onPress}
             onPressIn={() => setIsPressed(true)}
             onPressOut={() => setIsPressed(false)}
             style={contentStyle}

@@ -6,10 +6,7 @@ import { useTheme } from '../../theme';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_OPACITY = 0.82;
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'children' | 'onPressIn' | 'onPressOut'
-> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
