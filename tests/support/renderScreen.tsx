@@ -1,4 +1,3 @@
-import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { act, renderAsync } from '@testing-library/react-native';
 import { DeviceProviders } from '../../src/app/DeviceProviders';
@@ -9,8 +8,11 @@ import { syncRecords } from '../../src/sync';
 import { createSignedInStore, type StoreOptions } from './createSignedInStore';
 import type { RecordLists } from './FakeServer';
 
-// The tab navigator sets state from a 32 ms timer after it mounts, which must fire inside `act`.
-const TAB_MOUNT_DURATION_MS = 60;
+// The tab navigator completes its mount from a timer with this delay.
+const TAB_MOUNT_DELAY_MS = 32;
+
+// A real timer would fire outside `act` whenever a test runs for longer than its delay.
+beforeEach(() => jest.useFakeTimers());
 
 interface ScreenOptions extends StoreOptions {
   isOffline?: boolean;
@@ -36,7 +38,7 @@ export async function renderScreen<Name extends keyof StackRoutes>(
     </DeviceProviders>,
   );
   await act(async () => services.networkMonitor.setOnline(!isOffline));
-  await act(() => waitForTimeout(TAB_MOUNT_DURATION_MS));
+  await act(() => jest.advanceTimersByTimeAsync(TAB_MOUNT_DELAY_MS));
 
   /** Delivers changes that someone else made. */
   async function receiveChanges(recordLists: RecordLists): Promise<void> {

@@ -23,7 +23,7 @@ const lockedLead = { ...lead, stage: 'committee', isLocked: true } as const;
 const committee = buildCommittee({ scheduledAt: '2027-01-22T10:00:00-03:00' });
 const item = buildAgendaItem(committee, lead);
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
 afterEach(() => jest.useRealTimers());
 
 describe('the Committee tab', () => {

@@ -11,7 +11,7 @@ const tasks = [
   buildTask({ title: 'Finished last', done: true, doneAt: '2027-01-08T08:00' }),
 ];
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
 afterEach(() => jest.useRealTimers());
 
 function listHeadings(): string[] {

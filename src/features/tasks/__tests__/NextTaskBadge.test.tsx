@@ -6,7 +6,7 @@ import { renderWithDevice } from '../../../../tests/support/renderWithDevice';
 import type { LeadRecord, TaskRecord } from '../../../shared/api';
 import { NextTaskBadge } from '../components/NextTaskBadge';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
 afterEach(() => jest.useRealTimers());
 
 async function renderBadge(lead: LeadRecord, taskOverrides: Partial<TaskRecord>[] = []): Promise<void> {

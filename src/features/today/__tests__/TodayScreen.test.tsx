@@ -14,7 +14,7 @@ jest.mock('../../tasks/components/TaskCheckbox', () => ({
 const lead = buildLead();
 const task = buildTask({ title: 'Visit the plant', leadId: lead.id, dueAt: '2027-01-08T14:30' });
 
-beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41'), advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
 afterEach(() => jest.useRealTimers());
 
 function renderToday(tasks: TaskRecord[]) {
