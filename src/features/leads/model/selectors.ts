@@ -32,9 +32,12 @@ export function selectDuplicateLead(
 }
 
 // `updatedAt` is ISO 8601 in UTC, so string order is time order to the second, without a `Date.parse` per lead.
-function compareByRecency(first: LeadRecord, second: LeadRecord): number {
-  if (first.updatedAt === second.updatedAt) {
-    return 0;
+function compareByRecency(
+  { updatedAt: firstTimestamp }: LeadRecord,
+  { updatedAt: secondTimestamp }: LeadRecord,
+): number {
+  if (firstTimestamp > secondTimestamp) {
+    return -1;
   }
-  return first.updatedAt > second.updatedAt ? -1 : 1;
+  return firstTimestamp === secondTimestamp ? 0 : 1;
 }
