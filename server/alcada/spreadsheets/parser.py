@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass, field
 from typing import Any
 
@@ -18,6 +19,7 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both an .xls file and a password-protected .xlsx file.
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 MAX_QUOTED_LENGTH = 40
+AMOUNT_FRAGMENT_PATTERN = re.compile(r"\d{1,3}(\.\d+)?")
 TOTAL_LABELS = {"total", "totais", "totalgeral", "subtotal", "soma", "grandtotal"}
 
 
@@ -109,7 +111,19 @@ def has_split_cell(sheet: Sheet, header: Header, row: Row) -> bool:
     if sheet.delimiter != ",":
         return any(extra_cells)
     # An unquoted 1,12 becomes two cells and would be read as 1, so even an empty extra cell is refused.
-    return bool(extra_cells) or row.last_filled_index > header.row.last_filled_index
+    if extra_cells or row.last_filled_index > header.row.last_filled_index:
+        return True
+    return has_amount_fragment(header, row)
+
+
+def has_amount_fragment(header: Header, row: Row) -> bool:
+    """Return whether the field after the amount holds only digits that could be the rest of that amount."""
+    next_index = header.column_indexes["requested_amount"][0] + 1
+    return any(
+        AMOUNT_FRAGMENT_PATTERN.fullmatch(header.read_cell(row, field_name))
+        for field_name, indexes in header.column_indexes.items()
+        if next_index in indexes
+    )
 
 
 def parse_lead(sheet: Sheet, header: Header, row: Row) -> LeadCreate:

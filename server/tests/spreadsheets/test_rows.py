@@ -87,6 +87,8 @@ def test_row_lists_each_of_its_errors():
     "content",
     [
         b"Company,CPF,Product,Amount,Notes\nAlfa,12345678909,CCB,1,12,",
+        b"Company,CPF,Product,Amount,Notes\nAlfa,12345678909,CCB,1,12",
+        b"Company,CPF,Product,Amount,Contact\nAlfa,12345678909,CCB,150,000.00",
         b"Company,CPF,Product,Amount,,\nAlfa,12345678909,CCB,1,12",
         b"CPF;Product;Amount;Company\n12345678909;CCB;1;Alfa; Beta",
     ],
