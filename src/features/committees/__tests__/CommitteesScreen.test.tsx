@@ -24,7 +24,7 @@ test("a meeting's count and total leave out withdrawn items", async () => {
 
   await renderCommittees({ committees: [committee], agendaItems });
 
-  expect(screen.getByText(/^2 agenda items · R\$\s4,800,000$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^2 agenda items · R\$\s4\.8M$/)).toBeOnTheScreen();
 });
 
 test('the card of the meeting in session opens it', async () => {

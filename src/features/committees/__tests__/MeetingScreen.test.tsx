@@ -106,6 +106,12 @@ describe('attendance', () => {
     expect(await screen.findByText('Quorum met')).toBeOnTheScreen();
   });
 
+  it('does not label attendees of a closed meeting with their current voting rights', async () => {
+    await renderMeeting({ committees: [{ ...CLOSED_MEETING, attendeeIds: [SECRETARY.id] }] });
+
+    expect(screen.getByRole('checkbox', { name: SECRETARY.name })).not.toHaveTextContent(/No vote/);
+  });
+
   it('reverts a change that the server refuses, and says why', async () => {
     const { server } = await renderMeeting();
     server.setError(`PATCH ${MEETING_PATH}`, 409, { code: 'voter_marked_absent' });

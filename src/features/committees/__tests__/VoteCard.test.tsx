@@ -89,7 +89,7 @@ describe('the confirmation', () => {
     expect(services.dialogs.requests).toMatchObject([
       {
         title: 'Vote to reject?',
-        message: expect.stringMatching(/^Metalúrgica Serra Azul · R\$\s2,400,000.00/),
+        message: expect.stringMatching(/^Metalúrgica Serra Azul requests R\$\s2,400,000.00/),
       },
     ]);
   });

@@ -8,8 +8,6 @@ import { MEETING, MEETING_PATH, renderMeeting } from './meetingFixtures';
 
 const MINUTES_ROUTE = `PATCH ${MEETING_PATH}`;
 
-beforeEach(() => jest.useFakeTimers());
-
 function advanceTime(durationMs: number): Promise<void> {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }

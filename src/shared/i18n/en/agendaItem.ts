@@ -60,7 +60,8 @@ export const agendaItem = {
       declareConflict: 'Abstain for a conflict of interest?',
       clearConflict: 'Remove the conflict of interest?',
     },
-    confirmationMessage: '{{companyName}} · {{amount}}\nYou can change your vote until the item is decided.',
+    confirmationMessage:
+      '{{companyName}} requests {{amount}}. You can change your vote until the item is decided.',
     confirm: 'Confirm',
     recorded: 'Recorded {{time}}',
     comment: 'Comment (optional)',

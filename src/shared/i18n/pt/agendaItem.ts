@@ -65,7 +65,8 @@ export const agendaItem: typeof english = {
       declareConflict: 'Abster-se por conflito de interesses?',
       clearConflict: 'Retirar o conflito de interesses?',
     },
-    confirmationMessage: '{{companyName}} · {{amount}}\nVocê pode mudar o voto até o item ser decidido.',
+    confirmationMessage:
+      '{{companyName}} solicita {{amount}}. Você pode mudar o voto até o item ser decidido.',
     confirm: 'Confirmar',
     recorded: 'Registrado às {{time}}',
     comment: 'Comentário (opcional)',

@@ -1,13 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommitteeRecord } from '../../../../shared/api';
-import {
-  formatCompactAmount,
-  formatDate,
-  formatTime,
-  formatWeekday,
-  formatWholeAmount,
-} from '../../../../shared/lib';
+import { formatCompactAmount, formatDate, formatTime, formatWeekday } from '../../../../shared/lib';
 import { useStackNavigation } from '../../../../shared/navigation';
 import { ListItem } from '../../../../shared/ui';
 import { useAppSelector } from '../../../../store';
@@ -25,7 +19,7 @@ export const MeetingRow = memo(function MeetingRow({ committee }: { committee: C
     const amount =
       status === 'closed'
         ? t('approvedAmount', { amount: formatCompactAmount(summary.approvedAmount) })
-        : formatWholeAmount(summary.requestedAmount);
+        : formatCompactAmount(summary.requestedAmount);
     return summary.itemCount > 0 ? `${itemCount} · ${amount}` : itemCount;
   }
 

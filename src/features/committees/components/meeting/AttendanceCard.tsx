@@ -22,22 +22,25 @@ export function AttendanceCard({ committee, isEditable }: AttendanceCardProps): 
   const { attendeeIds, changeAttendance } = useAttendance(committee);
   const participants = useAppSelector((state) => selectParticipants(state, committee));
   const quorum = useAppSelector((state) => selectQuorum(state, { ...committee, attendeeIds }));
+  const isClosed = committee.status === 'closed';
   const counts = { present: attendeeIds.length, total: participants.length };
 
   return (
     <Card>
       <SectionTitle
         variant="card"
-        title={t(committee.status === 'closed' ? 'closedTitle' : 'title', counts)}
+        title={t(isClosed ? 'closedTitle' : 'title', counts)}
         trailing={<QuorumBadge quorum={quorum} />}
       />
       <View style={styles.grid}>
         {participants.map((user) => (
           <ParticipantTile
             key={user.id}
-            user={user}
+            fullName={user.name}
             shortName={formatShortName(user, participants)}
             isPresent={attendeeIds.includes(user.id)}
+            // `canVote` is the current right, which may differ from the one held at a closed meeting.
+            isNonVoter={!isClosed && !user.canVote}
             isEditable={isEditable}
             onChange={(isPresent) => changeAttendance({ userId: user.id, isPresent })}
           />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CommitteeRecord } from '../../../../shared/api';
 import { IconButton, ListGroup, ListItem } from '../../../../shared/ui';
-import { selectUploadEntry, useAppSelector, useFileSource } from '../../../../store';
+import { selectSyncState, selectUploadEntry, useAppSelector, useFileSource } from '../../../../store';
 import { SyncStateBadge } from '../../../../sync';
 import { formatFileDetails, getFileIcon, UploadProgressBar, useOpenFile } from '../../../media';
 import { selectAttachments } from '../../model/attachments';
@@ -59,6 +59,7 @@ interface FileRowProps {
 function FileRow({ recordId, serverPath, fileName, mimeType, title, subtitle }: FileRowProps): ReactNode {
   const { t } = useTranslation('meeting', { keyPrefix: 'files' });
   const source = useFileSource(recordId, serverPath);
+  const syncState = useAppSelector((state) => selectSyncState(state, recordId));
   const isQueued = useAppSelector((state) => selectUploadEntry(state, recordId) !== undefined);
   const { openFile, shareFile, isOpening } = useOpenFile({ source, fileName, mimeType });
   return (
@@ -66,10 +67,9 @@ function FileRow({ recordId, serverPath, fileName, mimeType, title, subtitle }: 
       icon={getFileIcon(mimeType)}
       title={title}
       subtitle={isOpening ? t('opening') : subtitle}
+      trailing={isQueued && <SyncStateBadge recordId={recordId} />}
       trailingControl={
-        isQueued ? (
-          <SyncStateBadge recordId={recordId} />
-        ) : (
+        !isQueued && (
           <IconButton
             variant="plain"
             icon="share-2"
@@ -81,7 +81,7 @@ function FileRow({ recordId, serverPath, fileName, mimeType, title, subtitle }: 
       }
       onPress={openFile}
     >
-      {isQueued && <UploadProgressBar recordId={recordId} label={title} />}
+      {syncState === 'uploading' && <UploadProgressBar recordId={recordId} label={title} />}
     </ListItem>
   );
 }

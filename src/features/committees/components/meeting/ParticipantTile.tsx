@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { UserRecord } from '../../../../shared/api';
 import { useThemedStyles, type Theme } from '../../../../shared/theme';
 import { AppText, Avatar, IconCircle, Touchable } from '../../../../shared/ui';
 
@@ -9,17 +8,19 @@ import { AppText, Avatar, IconCircle, Touchable } from '../../../../shared/ui';
 const MIN_TILE_WIDTH = 56;
 
 interface ParticipantTileProps {
-  user: UserRecord;
+  fullName: string;
   shortName: string;
   isPresent: boolean;
+  isNonVoter: boolean;
   isEditable: boolean;
   onChange(isPresent: boolean): void;
 }
 
 export function ParticipantTile({
-  user,
+  fullName,
   shortName,
   isPresent,
+  isNonVoter,
   isEditable,
   onChange,
 }: ParticipantTileProps): ReactNode {
@@ -28,13 +29,13 @@ export function ParticipantTile({
   return (
     <Touchable
       role="checkbox"
-      aria-label={user.name}
+      aria-label={fullName}
       aria-checked={isPresent}
       disabled={!isEditable}
       onPress={() => onChange(!isPresent)}
       style={styles.tile}
     >
-      {isPresent ? <IconCircle icon="check" tone="positive" /> : <Avatar name={user.name} tone="neutral" />}
+      {isPresent ? <IconCircle icon="check" tone="positive" /> : <Avatar name={fullName} tone="neutral" />}
       <AppText
         variant="badge"
         tone={isPresent ? 'default' : 'muted'}
@@ -44,7 +45,7 @@ export function ParticipantTile({
       >
         {shortName}
       </AppText>
-      {!user.canVote && (
+      {isNonVoter && (
         <AppText variant="caption" tone="muted" isCentered>
           {t('attendance.nonVoter')}
         </AppText>
