@@ -5,7 +5,7 @@ import type { LeadRecord } from '../../../shared/api';
 import { SegmentedControl, type ListSection } from '../../../shared/ui';
 import { useAppSelector } from '../../../store';
 import { useForceSync } from '../../../sync';
-import { LeadDocuments } from '../../documents';
+import { DocumentDraftNotice, LeadDocuments } from '../../documents';
 import { TaskList } from '../../tasks';
 import { VisitDraftNotice } from '../../visits';
 import { selectLeadActivity, type ActivityItem } from '../model/activity';
@@ -61,6 +61,7 @@ export function LeadContent({ lead, tab, onTabChange, onScroll }: LeadContentPro
           {lead.isLocked && <LockNotice leadId={lead.id} />}
           <LeadDetails lead={lead} />
           <VisitDraftNotice leadId={lead.id} />
+          <DocumentDraftNotice leadId={lead.id} />
           <SegmentedControl
             label={t('tabsLabel')}
             options={TABS.map((value) => ({ value, label: t(`tabs.${value}`) }))}

@@ -6,6 +6,7 @@ import { CreateButton, IconButton, LargeTopBar, Screen } from '../../../shared/u
 import { selectHasSynced, useAppSelector } from '../../../store';
 import { FirstSyncGate, useForceSync } from '../../../sync';
 import { VotePromptCard } from '../../committees';
+import { DocumentDraftNotice } from '../../documents';
 import { getDayStartMs, selectCanManageTasks, TaskList, TaskRow } from '../../tasks';
 import { VisitDraftNotice } from '../../visits';
 import { DaySummary } from '../components/DaySummary';
@@ -59,6 +60,7 @@ export function TodayScreen(): ReactNode {
             {canManageTasks && <DaySummary plan={plan} />}
             <VotePromptCard />
             <VisitDraftNotice />
+            <DocumentDraftNotice />
           </>
         }
         empty={
