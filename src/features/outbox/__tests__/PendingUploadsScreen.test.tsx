@@ -50,11 +50,7 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
-// An upload that never ends would leave its stall timer running after the test.
-beforeEach(() => jest.useFakeTimers());
-
 afterEach(() => {
-  jest.useRealTimers();
   jest.restoreAllMocks();
 });
 

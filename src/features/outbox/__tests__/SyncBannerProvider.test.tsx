@@ -12,9 +12,6 @@ function renderToday({ isOffline = false } = {}) {
   return renderScreen('Tabs', { screen: 'Today' }, { isOffline, records: { leads: [LEAD] } });
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('the banner', () => {
   it('counts the changes saved while offline', async () => {
     const { store } = await renderToday({ isOffline: true });

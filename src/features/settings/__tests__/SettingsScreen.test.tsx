@@ -37,10 +37,6 @@ async function pressButton(name: string | RegExp): Promise<void> {
   await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
-// The tab navigator updates its state on a timer, which would otherwise fire outside `act`.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 describe('the profile', () => {
   it('shows the user, the organization, the roles and the voting right', async () => {
     await renderSettings({ user: VOTER });

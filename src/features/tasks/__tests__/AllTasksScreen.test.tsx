@@ -12,7 +12,6 @@ const tasks = [
 ];
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
-afterEach(() => jest.useRealTimers());
 
 function listHeadings(): string[] {
   return sortByListPosition(screen.getAllByRole('heading')).map((heading) => heading.props.children);

@@ -8,7 +8,6 @@ const DENIED_MESSAGE = 'Notifications are off for Alçada, so this phone will no
 const task = buildTask({ title: 'Call back', dueAt: '2027-01-08T17:30:00Z' });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
-afterEach(() => jest.useRealTimers());
 
 function listTasks(store: AppStore) {
   return [...selectTasksById(store.getState()).values()];

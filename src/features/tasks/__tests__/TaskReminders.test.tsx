@@ -15,7 +15,6 @@ const task = buildTask({
 const records = { leads: [lead], tasks: [task, buildTask({ dueAt: task.dueAt, reminder: false })] };
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
-afterEach(() => jest.useRealTimers());
 
 async function renderApp(permission: PermissionStatus = 'granted') {
   const services = createFakeDeviceServices();

@@ -15,7 +15,6 @@ const lead = buildLead();
 const task = buildTask({ title: 'Visit the plant', leadId: lead.id, dueAt: '2027-01-08T14:30' });
 
 beforeEach(() => jest.useFakeTimers({ now: new Date('2027-01-08T09:41') }));
-afterEach(() => jest.useRealTimers());
 
 function renderToday(tasks: TaskRecord[]) {
   return renderScreen('Tabs', { screen: 'Today' }, { records: { leads: [lead], tasks }, isOffline: true });

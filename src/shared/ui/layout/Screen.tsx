@@ -27,19 +27,11 @@ interface ScreenProps {
   /** An `ActionFooter`. It stays above the keyboard. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
-  hidesBanner?: boolean;
   hasBottomWaves?: boolean;
   children: ReactNode;
 }
 
-export function Screen({
-  topBar,
-  footer,
-  floatingButton,
-  hidesBanner,
-  hasBottomWaves,
-  children,
-}: ScreenProps): ReactNode {
+export function Screen({ topBar, footer, floatingButton, hasBottomWaves, children }: ScreenProps): ReactNode {
   const { sizes, spacing } = useTheme();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -66,7 +58,7 @@ export function Screen({
     >
       <Backdrop hasBottomWaves={hasBottomWaves} />
       <LimitedFontScale>
-        {!hidesBanner && banner}
+        {banner}
         {topBar}
       </LimitedFontScale>
       <View style={styles.body}>

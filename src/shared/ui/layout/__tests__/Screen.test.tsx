@@ -2,14 +2,10 @@ import { render, screen } from '@testing-library/react-native';
 import { AppText } from '../../primitives/AppText';
 import { Screen, ScreenBannerContext } from '../Screen';
 
-function renderScreen({ hidesBanner = false } = {}) {
+function renderScreen() {
   render(
     <ScreenBannerContext value={<AppText>Banner</AppText>}>
-      <Screen
-        hidesBanner={hidesBanner}
-        topBar={<AppText>Top bar</AppText>}
-        footer={<AppText>Footer</AppText>}
-      >
+      <Screen topBar={<AppText>Top bar</AppText>} footer={<AppText>Footer</AppText>}>
         <AppText>Content</AppText>
       </Screen>
     </ScreenBannerContext>,
@@ -25,10 +21,4 @@ it.each([
   renderScreen();
 
   expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', expectedScale);
-});
-
-it('omits the banner when hidesBanner is set', () => {
-  renderScreen({ hidesBanner: true });
-
-  expect(screen.queryByText('Banner')).not.toBeOnTheScreen();
 });
