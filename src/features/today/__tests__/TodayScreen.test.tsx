@@ -94,7 +94,6 @@ describe('the list', () => {
 describe('completing a task', () => {
   it('is saved while its row is still animating out', async () => {
     const { store } = await renderToday([task]);
-    jest.useFakeTimers({ now: Date.now(), advanceTimers: false });
 
     await fireEventAsync.press(screen.getByRole('checkbox', { name: task.title }));
 
