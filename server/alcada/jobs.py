@@ -1,3 +1,5 @@
+import logging
+
 from apscheduler.schedulers.background import BackgroundScheduler
 
 from alcada.auth.purge import purge_expired_rows
@@ -13,6 +15,8 @@ from alcada.storage.cleanup import remove_abandoned_files
 
 def create_scheduler(database: Database, settings: Settings, mailer: Mailer | None) -> BackgroundScheduler:
     """Schedule the periodic jobs. Their work is stored in rows, so a restart loses none of it."""
+    # A job that runs longer than its interval is normal, but APScheduler logs a warning for each skipped run.
+    logging.getLogger("apscheduler.scheduler").setLevel(logging.ERROR)
     scheduler = BackgroundScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     scheduler.add_job(remove_abandoned_files, "interval", hours=1, args=[settings])
     scheduler.add_job(send_queued_mail, "interval", seconds=5, args=[database, mailer])
