@@ -1,5 +1,6 @@
-// Fails if a phone bundle that `expo export` wrote to dist/ is too large or contains development code.
+// Exports the phone bundles to dist/, and fails if one is too large or contains development code.
 const assert = require('node:assert/strict');
+const { execSync } = require('node:child_process');
 const { readFileSync, statSync } = require('node:fs');
 const path = require('node:path');
 
@@ -8,6 +9,12 @@ const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests)\//;
 
 const outputDirectory = path.resolve(__dirname, '../dist');
 const readJson = (fileName) => JSON.parse(readFileSync(path.join(outputDirectory, fileName), 'utf8'));
+
+// React Native ships no Hermes compiler for Linux on Arm.
+const bytecodeOption = process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+execSync(`expo export --platform ios --platform android --source-maps ${bytecodeOption}`, {
+  stdio: 'inherit',
+});
 
 for (const platform of ['ios', 'android']) {
   const { bundle } = readJson('metadata.json').fileMetadata[platform];
