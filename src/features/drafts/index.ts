@@ -1,4 +1,5 @@
 export { DraftExitSheet } from './components/DraftExitSheet';
+export { DraftLinks } from './components/DraftLinks';
 export { ReplacementLeadCard } from './components/ReplacementLeadCard';
 export { useDraftAutosave } from './hooks/useDraftAutosave';
 export { useDraftExit } from './hooks/useDraftExit';

@@ -5,7 +5,6 @@ export { MediaGrid } from './components/MediaGrid';
 export { MediaStrip } from './components/MediaStrip';
 export { UploadProgressBar } from './components/UploadProgressBar';
 export { useFilePicker } from './hooks/useFilePicker';
-export { useImportHandler } from './hooks/useImportHandler';
 export { useOpenFile } from './hooks/useOpenFile';
 export { formatFileDetails, getFileIcon, removeExtension } from './model/fileTypes';
 export {

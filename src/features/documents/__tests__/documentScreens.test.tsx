@@ -4,7 +4,6 @@ import { createFakeDeviceServices, type FakeDeviceServices } from '../../../../t
 import { fillField, pressButton } from '../../../../tests/support/interactions';
 import { buildDocument, buildLead } from '../../../../tests/support/records';
 import { renderScreen } from '../../../../tests/support/renderScreen';
-import type { PickedDocument } from '../../../shared/device';
 import { selectEntries, selectHasUnsentWork } from '../../../store';
 
 const LEAD = buildLead();
@@ -69,6 +68,16 @@ describe('form', () => {
     expect(screen.getByRole('img', { name: 'Preview of the photo' })).toBeOnTheScreen();
   });
 
+  test('a picked file that fails to open offline is not reported as remote', async () => {
+    const { services } = await renderForm({ isOffline: true });
+    jest.spyOn(services.fileViewer, 'openFile').mockRejectedValue(new Error('No space for the copy'));
+    await pickFile(services);
+
+    await pressButton(/^balanço_2026/);
+
+    expect(screen.getByText(/could not be opened. Check the free space/)).toBeOnTheScreen();
+  });
+
   test('removing the picked file deletes it', async () => {
     const { services } = await renderForm();
     await pickFile(services);
@@ -86,18 +95,6 @@ describe('form', () => {
     await pressButton(/Discard draft/);
 
     expect(selectHasUnsentWork(store.getState())).toBe(false);
-    expect(services.fileStore.listStorageNames()).toEqual([]);
-  });
-
-  test('a file imported after the form closes is deleted', async () => {
-    const { services } = await renderForm();
-    let resolveDocument: (document: PickedDocument) => void;
-    services.mediaPicker.pickDocument = () => new Promise((resolve) => (resolveDocument = resolve));
-    await pressButton('Files');
-    await pressButton('Close');
-
-    await act(async () => resolveDocument(createPickedDocument(services.fileStore)));
-
     expect(services.fileStore.listStorageNames()).toEqual([]);
   });
 

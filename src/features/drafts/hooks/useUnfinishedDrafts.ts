@@ -8,11 +8,8 @@ import {
   type FormDraft,
 } from '../model/formDrafts';
 
-/** Returns the unfinished drafts of `leadId`, or of every lead. On mount, removes the drafts of saved records. */
-export function useUnfinishedDrafts<Draft extends FormDraft>(
-  draftType: DraftType<Draft>,
-  leadId?: string,
-): Draft[] {
+/** On mount, also removes the drafts of saved records. */
+export function useUnfinishedDrafts<Draft extends FormDraft>(draftType: DraftType<Draft>): Draft[] {
   const dispatch = useAppDispatch();
   const drafts = useAppSelector((state) => selectUnfinishedDrafts(state, draftType), shallowEqual);
 
@@ -20,5 +17,5 @@ export function useUnfinishedDrafts<Draft extends FormDraft>(
     void dispatch(removeSavedDrafts(draftType));
   }, [dispatch, draftType]);
 
-  return leadId ? drafts.filter((draft) => draft.leadId === leadId) : drafts;
+  return drafts;
 }

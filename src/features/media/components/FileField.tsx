@@ -5,7 +5,6 @@ import { AppText, Card, Notice, PermissionNotice, SectionTitle } from '../../../
 import { useAppDispatch } from '../../../store';
 import { useCameraLauncher } from '../hooks/useCameraLauncher';
 import { useFilePicker } from '../hooks/useFilePicker';
-import { useImportHandler } from '../hooks/useImportHandler';
 import { importMedia, type ImportedFile } from '../model/fileImport';
 import { pickLibraryMedia } from '../model/library';
 import { CameraModal } from './camera/CameraModal';
@@ -39,7 +38,6 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
   const { t } = useTranslation('media');
   const dispatch = useAppDispatch();
   const pickFile = useFilePicker();
-  const selectFile = useImportHandler(onSelect);
   const { cameraState, openCamera, closeCamera } = useCameraLauncher();
   const [activeOrigin, setActiveOrigin] = useState<FileOrigin | null>(null);
   const [importErrorMessage, setImportErrorMessage] = useState<string | null>(null);
@@ -60,7 +58,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
     try {
       const importedFile = await openPicker();
       if (importedFile) {
-        selectFile({ ...importedFile, origin });
+        onSelect({ ...importedFile, origin });
       }
     } catch (importError) {
       setImportErrorMessage(describeError(importError));
@@ -78,7 +76,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
           label={t('sources.files')}
           isLoading={activeOrigin === 'files'}
           isDisabled={isImporting}
-          onPress={() => void runPicker('files', pickFile)}
+          onPress={() => runPicker('files', pickFile)}
         />
         <SourceTile
           icon={cameraState === 'denied' ? 'camera-off' : 'camera'}
@@ -91,7 +89,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
           label={t('sources.library')}
           isLoading={activeOrigin === 'library'}
           isDisabled={isImporting}
-          onPress={() => void runPicker('library', pickPhoto)}
+          onPress={() => runPicker('library', pickPhoto)}
         />
       </TileGrid>
       {cameraState === 'denied' && <PermissionNotice icon="camera-off" message={t('camera.denied')} />}
@@ -105,7 +103,7 @@ function FileSourcesCard({ error, onSelect }: Pick<FileFieldProps, 'error' | 'on
       {cameraState === 'open' && (
         <CameraModal
           title={t('file.cameraTitle')}
-          onCapture={(photo) => selectFile({ ...photo, origin: 'camera' })}
+          onCapture={(photo) => onSelect({ ...photo, origin: 'camera' })}
           onClose={closeCamera}
         />
       )}

@@ -25,11 +25,18 @@ export function useOpenFile(file: ViewableFile): FileActions {
     try {
       await fileViewer[methodName](file);
     } catch {
-      showToast({ message: t(isOnline ? 'loadFailures.failed' : 'loadFailures.offline'), tone: 'negative' });
+      showToast({ message: t(`loadFailures.${getFailureCause(file, isOnline)}`), tone: 'negative' });
     } finally {
       setIsOpening(false);
     }
   };
 
   return { isOpening, openFile: () => callViewer('openFile'), shareFile: () => callViewer('shareFile') };
+}
+
+function getFailureCause({ source }: ViewableFile, isOnline: boolean): 'local' | 'offline' | 'failed' {
+  if (!source.uri.startsWith('https:')) {
+    return 'local';
+  }
+  return isOnline ? 'failed' : 'offline';
 }

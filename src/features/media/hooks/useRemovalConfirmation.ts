@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { CapturedMedia } from '../../../shared/device';
 import { useConfirmation } from '../../../shared/ui';
 
-/** The in-app camera keeps no other copy of a capture, so removing one from a form asks first. */
+/** The in-app camera keeps no other copy of a capture, so removing one requires confirmation. */
 export function useRemovalConfirmation(): (
   kind: CapturedMedia['kind'],
   onConfirm: () => void,

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildLeadCreation,
   buildLeadUpdate,
@@ -6,7 +6,7 @@ import {
   buildVisitChanges,
 } from '../../../../tests/support/changes';
 import { FakeFileStore } from '../../../../tests/support/device';
-import { fillField } from '../../../../tests/support/interactions';
+import { fillField, pressButton } from '../../../../tests/support/interactions';
 import {
   buildLead,
   buildMediaItem,
@@ -46,13 +46,7 @@ async function renderPendingUploads({ isOffline = false } = {}) {
   return { ...app, queueChanges };
 }
 
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-afterEach(() => {
-  jest.restoreAllMocks();
-});
+afterEach(() => jest.restoreAllMocks());
 
 describe('the list', () => {
   it('says that nothing is pending', async () => {

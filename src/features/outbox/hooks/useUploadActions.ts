@@ -11,7 +11,7 @@ import { getEditRoute } from '../model/recovery';
 interface UploadActions {
   retryUpload(): void;
   editUpload(): void;
-  /** Asks first, and reports a failed write with a toast. */
+  /** Requests confirmation, and reports a failed write with a toast. */
   discardUpload(): Promise<void>;
 }
 

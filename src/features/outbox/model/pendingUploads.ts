@@ -41,13 +41,13 @@ export function needsAttention(upload: PendingUpload): boolean {
   return upload.primaryEntry.status !== 'pending';
 }
 
-/** Returns the entries that Retry and Discard apply to, so that one refused file leaves the others alone. */
+/** Returns the entries that Retry and Discard apply to, which for a refused file exclude the visit's other files. */
 export function listTargetEntries({ entries, primaryEntry }: PendingUpload): OutboxEntry[] {
   if (primaryEntry.op === 'createVisit') {
     return [primaryEntry];
   }
   if (primaryEntry.status === 'pending') {
-    // Without a media removal the server would wait for the discarded file forever.
+    // Without a media removal the discarded file would stay in the visit's `pendingMediaIds`.
     return entries.filter((entry) => !isMediaRemoval(entry));
   }
   return entries.filter(

@@ -1,5 +1,6 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { buildTaskCreation, buildVisitChanges } from '../../../../tests/support/changes';
+import { pressButton } from '../../../../tests/support/interactions';
 import {
   ADMIN,
   AGENT,
@@ -31,10 +32,6 @@ async function renderSettingsWithUnsentVisit() {
   const app = await renderSettings({ isOffline: true });
   await act(() => app.store.dispatch(saveChanges(buildVisitChanges(LEAD.id, app.services.fileStore, 2))));
   return app;
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 describe('the profile', () => {

@@ -306,15 +306,16 @@ describe('draft', () => {
     expect(services.fileStore.listStorageNames()).toEqual([]);
   });
 
-  test('a photo imported after the draft is discarded leaves no file', async () => {
+  test('a photo imported after the draft is discarded is deleted at the next start', async () => {
     const { services } = await renderForm();
     let resolveSelection: (selection: CapturedMedia[]) => void;
     services.mediaPicker.pickMedia = () => new Promise((resolve) => (resolveSelection = resolve));
     await pressButton('Library');
     await pressButton('Close');
     await pressButton(/Discard draft/);
-
     await act(async () => resolveSelection([createPhoto(services.fileStore)]));
+
+    await restartApp(services);
 
     expect(services.fileStore.listStorageNames()).toEqual([]);
   });

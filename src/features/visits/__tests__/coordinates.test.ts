@@ -33,6 +33,6 @@ test.each(['', '-23,55', '-23.55', 'Av. Paulista, 1200', '1.5, 2.5, 3.5', 'https
 
 test('formatLocation rounds the accuracy up', () => {
   expect(formatLocation({ lat: -23.55052, lng: -46.633308, accuracyMeters: 11.2 })).toMatch(
-    /^-23\.55052, -46\.63331\s· ±12\sm$/,
+    /^-23\.55052, -46\.63331 \(±12\sm\)$/,
   );
 });

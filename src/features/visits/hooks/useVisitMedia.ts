@@ -9,7 +9,6 @@ import {
   importSelection,
   MAX_MEDIA_COUNT,
   pickLibraryMedia,
-  useImportHandler,
   type ImportedMedia,
   type MediaFieldProps,
 } from '../../media';
@@ -25,9 +24,7 @@ export function useVisitMedia({ control, getValues }: UseFormReturn<VisitDraft>)
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const remainingCount = MAX_MEDIA_COUNT - mediaField.value.length;
 
-  const addMedia = useImportHandler((media: ImportedMedia) =>
-    mediaField.onChange([...getValues('mediaItems'), media]),
-  );
+  const addMedia = (media: ImportedMedia): void => mediaField.onChange([...getValues('mediaItems'), media]);
 
   const removeMedia = (media: ImportedMedia): void => {
     mediaField.onChange(getValues('mediaItems').filter(({ id }) => id !== media.id));

@@ -44,12 +44,12 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(DECIMAL_PLACES)}, ${lng.toFixed(DECIMAL_PLACES)}`;
 }
 
-/** "-23.55052, -46.63331 · ±12 m" */
+/** "-23.55052, -46.63331 (±12 m)" */
 export function formatLocation(location: Coordinates & { accuracyMeters: number | null }): string {
   const coordinatesText = formatCoordinates(location);
   return location.accuracyMeters === null
     ? coordinatesText
-    : `${coordinatesText}\u00A0· ±${formatNumber(Math.ceil(location.accuracyMeters))}\u00A0m`;
+    : `${coordinatesText} (±${formatNumber(Math.ceil(location.accuracyMeters))}\u00A0m)`;
 }
 
 function normalizePairText(text: string): string {

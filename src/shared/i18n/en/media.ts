@@ -41,6 +41,7 @@ export const media = {
     message: 'Video is unavailable until the meeting recording stops.',
   },
   loadFailures: {
+    local: 'The file could not be opened. Check the free space on the phone and try again.',
     offline: 'This file is not on this phone. Connect to open it.',
     failed: 'The file could not be opened. Check your connection and try again.',
   },

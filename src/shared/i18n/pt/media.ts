@@ -43,6 +43,7 @@ export const media: typeof english = {
     message: 'Os vídeos ficam indisponíveis até o fim da gravação da reunião.',
   },
   loadFailures: {
+    local: 'Não foi possível abrir o arquivo. Verifique o espaço livre no celular e tente novamente.',
     offline: 'Este arquivo não está no celular. É preciso ter conexão para abrir.',
     failed: 'Não foi possível abrir o arquivo. Verifique a conexão e tente novamente.',
   },

@@ -57,7 +57,7 @@ export function ZoomableView({
     .onChange(({ scaleChange, focalX, focalY }) => setTransform(computeZoom(scaleChange, focalX, focalY)))
     .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
 
-  // At scale 1 a horizontal drag belongs to the pager.
+  // At scale 1 the pager handles horizontal drags.
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .averageTouches(true)
