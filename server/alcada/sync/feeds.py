@@ -8,24 +8,34 @@ from pydantic import BaseModel
 from sqlalchemy import Select, or_, select
 
 from alcada.accounts.models import Membership, Organization
+from alcada.accounts.schemas import OrganizationRecord, UserRecord
 from alcada.accounts.service import select_memberships, select_organization
+from alcada.committees.agenda_schemas import AgendaItemRecord
 from alcada.committees.models import AgendaItem, Committee
 from alcada.committees.queries import select_agenda_items, select_committees
 from alcada.committees.records import build_agenda_item_record, build_committee_record
+from alcada.committees.schemas import CommitteeRecord
 from alcada.core.actor import Actor
 from alcada.core.changes import SyncedModel, Tombstone
+from alcada.core.schemas import Deletion
 from alcada.documents.models import Document
 from alcada.documents.queries import select_documents
+from alcada.documents.schemas import DocumentRecord
 from alcada.leads.models import Lead, StageChange
 from alcada.leads.queries import select_leads, select_stage_changes
+from alcada.leads.schemas import LeadRecord, StageChangeRecord
 from alcada.media.models import MediaItem
 from alcada.media.queries import select_media_items
+from alcada.media.schemas import MediaItemRecord
 from alcada.scoring.models import FinancialStatement
+from alcada.scoring.schemas import FinancialStatementRecord
 from alcada.scoring.service import select_financial_statements
 from alcada.tasks.models import Task
 from alcada.tasks.queries import select_tasks
+from alcada.tasks.schemas import TaskRecord
 from alcada.visits.models import Visit
 from alcada.visits.queries import select_visits
+from alcada.visits.schemas import VisitRecord
 
 ModelT = TypeVar("ModelT", bound=SyncedModel)
 
@@ -33,10 +43,11 @@ ModelT = TypeVar("ModelT", bound=SyncedModel)
 @dataclass(frozen=True)
 class Feed(Generic[ModelT]):
     model: type[ModelT]
+    record_type: type[BaseModel]
     select_visible_rows: Callable[[Actor], Select[ModelT]]
     # Given when the record's fields depend on who reads it.
     build_record: Callable[[Actor, ModelT], BaseModel] | None = None
-    # Set when every field of the record is a column. Such rows load faster without ORM instances.
+    # Set when every field of the record is a scalar column, so that SQLite can serialize the rows.
     has_only_columns: bool = False
 
 
@@ -47,16 +58,18 @@ def select_tombstones(actor: Actor) -> Select[Tombstone]:
 
 # Keyed by the field names of `SyncPage`.
 FEEDS: dict[str, Feed[Any]] = {
-    "organizations": Feed(Organization, select_organization),
-    "users": Feed(Membership, select_memberships),
-    "leads": Feed(Lead, select_leads, has_only_columns=True),
-    "stage_changes": Feed(StageChange, select_stage_changes, has_only_columns=True),
-    "tasks": Feed(Task, select_tasks),
-    "visits": Feed(Visit, select_visits),
-    "documents": Feed(Document, select_documents),
-    "media_items": Feed(MediaItem, select_media_items),
-    "financial_statements": Feed(FinancialStatement, select_financial_statements, has_only_columns=True),
-    "committees": Feed(Committee, select_committees, build_committee_record),
-    "agenda_items": Feed(AgendaItem, select_agenda_items, build_agenda_item_record),
-    "deletions": Feed(Tombstone, select_tombstones),
+    "organizations": Feed(Organization, OrganizationRecord, select_organization),
+    "users": Feed(Membership, UserRecord, select_memberships),
+    "leads": Feed(Lead, LeadRecord, select_leads, has_only_columns=True),
+    "stage_changes": Feed(StageChange, StageChangeRecord, select_stage_changes, has_only_columns=True),
+    "tasks": Feed(Task, TaskRecord, select_tasks),
+    "visits": Feed(Visit, VisitRecord, select_visits),
+    "documents": Feed(Document, DocumentRecord, select_documents),
+    "media_items": Feed(MediaItem, MediaItemRecord, select_media_items),
+    "financial_statements": Feed(
+        FinancialStatement, FinancialStatementRecord, select_financial_statements, has_only_columns=True
+    ),
+    "committees": Feed(Committee, CommitteeRecord, select_committees, build_committee_record),
+    "agenda_items": Feed(AgendaItem, AgendaItemRecord, select_agenda_items, build_agenda_item_record),
+    "deletions": Feed(Tombstone, Deletion, select_tombstones),
 }

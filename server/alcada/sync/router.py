@@ -4,12 +4,12 @@ from typing import Literal
 
 from fastapi import APIRouter, Depends, Request, Response, WebSocket
 
-from alcada.auth.dependencies import Reader
+from alcada.auth.dependencies import CurrentActor
 from alcada.core.dependencies import AppDatabase, AppSettings
 from alcada.core.schemas import ApiModel
 from alcada.sync.event_socket import serve_event_socket
 from alcada.sync.schemas import SyncPage
-from alcada.sync.service import read_sync_page
+from alcada.sync.service import read_page_json
 
 router = APIRouter(tags=["sync"])
 
@@ -32,9 +32,10 @@ async def check_health() -> Health:
 @router.get(
     "/sync", response_model=SyncPage, dependencies=[Depends(acquire_sync_semaphore, scope="function")]
 )
-def get_changes(request: Request, reader: Reader, cursor: str = "") -> Response:
+def get_changes(request: Request, database: AppDatabase, actor: CurrentActor, cursor: str = "") -> Response:
     """Answers 410 `cursor_expired` when the client must replace its records."""
-    body = reader.call_service(SyncPage, read_sync_page, cursor).model_dump_json(by_alias=True).encode()
+    with database.begin_read() as db_session:
+        body = read_page_json(db_session, actor, cursor).encode()
     # GZipMiddleware would also compress downloads, and pages that hold CSRF tokens.
     if "gzip" not in request.headers.get("Accept-Encoding", ""):
         return Response(body, media_type="application/json")
