@@ -1,6 +1,6 @@
 import { createSignedInStore } from '../../../../tests/support/createSignedInStore';
 import { buildDocument, buildLead, OTHER_AGENT } from '../../../../tests/support/records';
-import { groupByCategory } from '../model/categories';
+import { groupDocumentsByCategory } from '../model/categories';
 import { buildDefaultTitle } from '../model/documentForm';
 import { selectDeletePermission } from '../model/selectors';
 
@@ -23,7 +23,7 @@ test('documents are grouped in category order, newest first', () => {
   const newerStatement = buildDocument({ uploadedAt: '2027-01-04T12:00:00.500Z' });
   const contract = buildDocument({ category: 'contract' });
 
-  expect(groupByCategory([olderStatement, newerStatement, contract])).toEqual([
+  expect(groupDocumentsByCategory([olderStatement, newerStatement, contract])).toEqual([
     { category: 'contract', documents: [contract] },
     { category: 'financials', documents: [newerStatement, olderStatement] },
   ]);

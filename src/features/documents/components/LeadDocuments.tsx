@@ -7,7 +7,7 @@ import { useTheme } from '../../../shared/theme';
 import { EmptyView, ListGroup } from '../../../shared/ui';
 import { selectHasRole, selectLeadDocuments, useAppSelector } from '../../../store';
 import { FirstSyncGate } from '../../../sync';
-import { groupByCategory } from '../model/categories';
+import { groupDocumentsByCategory } from '../model/categories';
 import { DocumentRow } from './DocumentRow';
 
 interface LeadDocumentsProps {
@@ -40,7 +40,7 @@ export function LeadDocuments({ leadId, isReadOnly = false, frozenAt }: LeadDocu
   }
   return (
     <View style={{ gap: spacing.md }}>
-      {groupByCategory(documents).map((group) => (
+      {groupDocumentsByCategory(documents).map((group) => (
         <ListGroup key={group.category} title={t(`categories.${group.category}`)}>
           {group.documents.map((document) => (
             <DocumentRow

@@ -25,7 +25,7 @@ interface DocumentGroup {
 }
 
 /** Returns the non-empty groups in the order of `CATEGORIES`, each with its newest document first. */
-export function groupByCategory(documents: readonly DocumentRecord[]): DocumentGroup[] {
+export function groupDocumentsByCategory(documents: readonly DocumentRecord[]): DocumentGroup[] {
   const sortedDocuments = [...documents].sort(
     (first, second) => Date.parse(second.uploadedAt) - Date.parse(first.uploadedAt),
   );

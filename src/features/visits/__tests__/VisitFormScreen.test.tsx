@@ -1,52 +1,17 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { createPhoto, createVideo } from '../../../../tests/support/capturedFiles';
-import { createFakeDeviceServices, type FakeDeviceServices } from '../../../../tests/support/device';
 import { fillField, pressButton } from '../../../../tests/support/interactions';
-import { buildLead } from '../../../../tests/support/records';
-import { renderScreen } from '../../../../tests/support/renderScreen';
-import type { CapturedMedia, LocationResult } from '../../../shared/device';
-import { selectHasUnsentWork, selectLeadTasks, selectVisitsById, type AppStore } from '../../../store';
-
-const LEAD = buildLead();
-const OTHER_LEAD = buildLead({ companyName: 'Transportes Ipê', documentNumber: '11444777000161' });
-const OFFICE_POSITION: LocationResult = {
-  status: 'located',
-  latitude: -22.9,
-  longitude: -43.2,
-  accuracyMeters: 5,
-};
-
-function renderForm(services = createFakeDeviceServices()) {
-  return renderScreen(
-    'VisitForm',
-    { leadId: LEAD.id },
-    { records: { leads: [LEAD, OTHER_LEAD] }, services, isOffline: true },
-  );
-}
-
-function renderFormWithLocation(result: LocationResult | Promise<LocationResult>) {
-  const services = createFakeDeviceServices();
-  services.location.result = result;
-  return renderForm(services);
-}
-
-async function restartApp(services: FakeDeviceServices) {
-  await act(async () => services.system.setForeground(false));
-  await screen.unmountAsync();
-  services.networkMonitor.setOnline(true);
-  return renderForm(services);
-}
-
-async function pickFromLibrary(services: FakeDeviceServices, selection: CapturedMedia[]) {
-  services.mediaPicker.selectedMedia = selection;
-  await pressButton('Library');
-}
-
-async function saveWithPurpose(store: AppStore) {
-  await fillField('Purpose', 'Plant inspection');
-  await pressButton('Save visit');
-  return [...selectVisitsById(store.getState()).values()][0];
-}
+import type { LocationResult } from '../../../shared/device';
+import { selectLeadTasks, selectVisitsById } from '../../../store';
+import {
+  LEAD,
+  OTHER_LEAD,
+  OFFICE_POSITION,
+  renderForm,
+  renderFormWithLocation,
+  pickFromLibrary,
+  saveWithPurpose,
+} from './visitFormSupport';
 
 describe('saving', () => {
   test('queues the trimmed text with the location, and returns to the lead', async () => {
@@ -244,100 +209,5 @@ describe('media', () => {
 
     expect(screen.getByText('0 of 20')).toBeOnTheScreen();
     expect(services.fileStore.listStorageNames()).toEqual([]);
-  });
-});
-
-describe('draft', () => {
-  test('an untouched form stores none', async () => {
-    const { store } = await renderForm();
-
-    expect(selectHasUnsentWork(store.getState())).toBe(false);
-  });
-
-  test('a restart elsewhere restores the text, the photo and the original location', async () => {
-    const { services } = await renderForm();
-    await pickFromLibrary(services, [createPhoto(services.fileStore)]);
-    await fillField('Findings', 'Two shifts running.');
-    services.location.result = OFFICE_POSITION;
-
-    const { store } = await restartApp(services);
-
-    expect(await saveWithPurpose(store)).toMatchObject({
-      findings: 'Two shifts running.',
-      mediaIds: [expect.any(String)],
-      lat: -23.55052,
-    });
-  });
-
-  test('is on disk before the picker opens', async () => {
-    const { services } = await renderForm();
-    await fillField('Findings', 'Two shifts running.');
-    let storedDrafts: string | undefined;
-    services.mediaPicker.pickMedia = async () => {
-      storedDrafts = services.keyValueStore.items.get('persist:drafts');
-      return [];
-    };
-
-    await pressButton('Library');
-
-    expect(storedDrafts).toContain('Two shifts running.');
-  });
-
-  test('receives the selection of a picker that was open when the app was destroyed', async () => {
-    const { services } = await renderForm();
-    services.mediaPicker.pickMedia = () => new Promise(() => {});
-    await pressButton('Library');
-    services.mediaPicker.pendingMedia = [createPhoto(services.fileStore)];
-
-    await restartApp(services);
-
-    expect(screen.getByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
-  });
-
-  test('discarding deletes it and its files', async () => {
-    const { store, services } = await renderForm();
-    await pickFromLibrary(services, [createPhoto(services.fileStore)]);
-
-    await pressButton('Close');
-    await pressButton(/Discard draft/);
-
-    expect(screen.queryByText('Visit report')).not.toBeOnTheScreen();
-    expect(selectHasUnsentWork(store.getState())).toBe(false);
-    expect(services.fileStore.listStorageNames()).toEqual([]);
-  });
-
-  test('a photo imported after the draft is discarded is deleted at the next start', async () => {
-    const { services } = await renderForm();
-    let resolveSelection: (selection: CapturedMedia[]) => void;
-    services.mediaPicker.pickMedia = () => new Promise((resolve) => (resolveSelection = resolve));
-    await pressButton('Library');
-    await pressButton('Close');
-    await pressButton(/Discard draft/);
-    await act(async () => resolveSelection([createPhoto(services.fileStore)]));
-
-    await restartApp(services);
-
-    expect(services.fileStore.listStorageNames()).toEqual([]);
-  });
-
-  test('closing during an import warns that the draft will lack its files', async () => {
-    const { services } = await renderForm();
-    services.mediaPicker.pickMedia = () => new Promise(() => {});
-    await pressButton('Library');
-
-    await pressButton('Close');
-
-    expect(screen.getByText('Without the photos and videos still being added')).toBeOnTheScreen();
-  });
-
-  test('a kept draft reopens from Today', async () => {
-    await renderForm();
-    await fillField('Findings', 'Two shifts running.');
-    await pressButton('Close');
-    await pressButton(/Keep as a draft/);
-
-    await pressButton(/Finish your visit report/);
-
-    expect(screen.getByLabelText('Findings')).toHaveDisplayValue('Two shifts running.');
   });
 });
