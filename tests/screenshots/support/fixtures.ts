@@ -37,18 +37,10 @@ export const test = baseTest.extend<Fixtures>({
 
   captureScreen: async ({ page }, provideFixture, { project }) => {
     const loggedWarnings = collectWarnings(page);
-    await page.addInitScript(hideRefreshBadge);
     await provideFixture((name) => captureVariants(page, path.join(OUTPUT_DIRECTORY, project.name, name)));
     expect(loggedWarnings).toEqual([]);
   },
 });
-
-// The content security policy of the server's pages would refuse a style element.
-function hideRefreshBadge(): void {
-  const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync('.__expo_fast_refresh { display: none !important }');
-  document.adoptedStyleSheets.push(styleSheet);
-}
 
 function collectWarnings(page: Page): string[] {
   const warnings: string[] = [];
