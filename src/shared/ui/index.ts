@@ -8,7 +8,6 @@ export { SegmentedBar } from './feedback/SegmentedBar';
 export { Skeleton } from './feedback/Skeleton';
 export { SyncBanner } from './feedback/SyncBanner';
 
-export { AmountField } from './forms/AmountField';
 export { Chip, type Choice } from './forms/Chip';
 export { ChipGroup } from './forms/ChipGroup';
 export { ChipTabs } from './forms/ChipTabs';
@@ -17,7 +16,7 @@ export { FormAmountField, FormChipGroup, FormSwitchRow, FormTextField } from './
 export { PickerField } from './forms/PickerField';
 export { SegmentedControl } from './forms/SegmentedControl';
 export { TextField } from './forms/TextField';
-export { CheckboxRow, SwitchRow } from './forms/ToggleRows';
+export { CheckboxRow } from './forms/ToggleRows';
 export { useExitGuard, useUnsavedChangesGuard } from './forms/useUnsavedChangesGuard';
 
 export { ActionFooter } from './layout/ActionFooter';
@@ -43,7 +42,7 @@ export { SheetRows } from './overlays/SheetBody';
 export { showErrorToast, showToast, ToastHost } from './overlays/ToastHost';
 export { useConfirmation } from './overlays/useConfirmation';
 
-export { AppText, type TextTone } from './primitives/AppText';
+export { AppText } from './primitives/AppText';
 export { Badge } from './primitives/Badge';
 export { BrandMark } from './primitives/BrandMark';
 export { Button, type LabeledAction } from './primitives/Button';

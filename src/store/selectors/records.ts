@@ -15,7 +15,7 @@ import {
 export const selectLeadsById = createOverlaySelector('leads', projectLeadEntry);
 export const selectTasksById = createOverlaySelector('tasks', projectTaskEntry);
 export const selectVisitsById = createOverlaySelector('visits', projectVisitEntry);
-export const selectDocumentsById = createOverlaySelector('documents', projectDocumentEntry);
+const selectDocumentsById = createOverlaySelector('documents', projectDocumentEntry);
 export const selectMediaItemsById = createOverlaySelector('mediaItems', projectMediaEntry);
 export const selectCommitteesById = createOverlaySelector('committees', projectMinutesEntry);
 const selectStatementsById = createOverlaySelector('financialStatements', projectStatementEntry);

@@ -11,7 +11,7 @@ import { sendOnlineWrite } from '../../../sync';
 
 const DECISION_PATH = '/agenda-items/{agenda_item_id}/decision';
 
-export type JustificationCause = 'noQuorum' | 'noVotes' | 'tie' | 'againstMajority';
+type JustificationCause = 'noQuorum' | 'noVotes' | 'tie' | 'againstMajority';
 
 /** Returns why `decision` needs a written justification, or null if it needs none. */
 export function findJustificationCause(

@@ -21,7 +21,7 @@ export const VOTE_TONES: Record<VoteChoice, Tone> = {
 };
 
 /** `closed` shows the vote buttons disabled. Every other restriction hides them. */
-export type VoteRestriction =
+type VoteRestriction =
   'noVotingRights' | 'closed' | 'withdrawn' | 'didNotAttend' | 'notStarted' | 'decided' | 'notAttending';
 
 /** Returns null when `user` may vote on `item` now. */

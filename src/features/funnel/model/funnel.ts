@@ -9,7 +9,7 @@ export interface FunnelColumn {
   totalAmount: number;
 }
 
-export interface FunnelTotals {
+interface FunnelTotals {
   openLeadCount: number;
   openAmount: number;
   committeeAmount: number;

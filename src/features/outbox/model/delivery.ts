@@ -11,7 +11,7 @@ import {
 } from '../../../store';
 import { needsAttention, type PendingUpload } from './pendingUploads';
 
-export type WaitReason = 'lead' | 'earlierChange' | 'backoff' | 'queue';
+type WaitReason = 'lead' | 'earlierChange' | 'backoff' | 'queue';
 
 export interface FileProgress {
   /** One-based. */

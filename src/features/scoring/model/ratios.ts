@@ -10,7 +10,7 @@ export interface RatioSeries {
   ratios: Ratio[];
 }
 
-export interface RatioChange {
+interface RatioChange {
   previousRatio: Ratio;
   difference: number;
   direction: 'up' | 'down' | 'unchanged';

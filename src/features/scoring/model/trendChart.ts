@@ -6,7 +6,7 @@ const TARGET_INTERVAL_COUNT = 3;
 const DEFAULT_TICK_STEP = 0.1;
 const MIN_YEAR_LABEL_SPACING = 40;
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

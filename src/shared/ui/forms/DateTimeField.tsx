@@ -6,7 +6,7 @@ import { formatLongDate, formatTime } from '../../lib';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
-export interface DateTimeFieldProps extends FieldProps {
+interface DateTimeFieldProps extends FieldProps {
   value: Date | null;
   onChange(value: Date): void;
   minimumDate?: Date;
